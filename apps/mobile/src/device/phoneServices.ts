@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { phoneAddressBook } from './addressBook';
+import { phoneAppearance } from './appearance';
 import { phoneAppState } from './appState';
 import { phoneAudio } from './audio';
 import { phoneCamera } from './camera';

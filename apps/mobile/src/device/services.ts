@@ -1,4 +1,5 @@
 import type { AddressBook } from './addressBook';
+import type { Appearance } from './appearance';
 import type { AppState } from './appState';
 import type { Audio } from './audio';
 import type { Billing } from './billing';
@@ -29,6 +30,7 @@ export type Services = {
   region: string | undefined;
 
   addressBook: AddressBook;
+  appearance: Appearance;
   appState: AppState;
   audio: Audio;
   billing?: Billing;

@@ -1,0 +1,76 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { inputText, spacing } from '../theme';
+import { Field, fieldBoxStyle, type FieldProps } from './Field';
+
+/** The keyboard that each kind of value needs. */
+const KEYBOARDS = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { keyboardType: 'email-address', autoCapitalize: 'none', autoCorrect: false },
+  website: { keyboardType: 'url', autoCapitalize: 'none', autoCorrect: false },
+  phone: { keyboardType: 'phone-pad' },
+} satisfies Record<string, TextInputProps>;
+
+export type TextFieldProps = FieldProps &
+  TextInputProps & {
+    kind?: keyof typeof KEYBOARDS;
+    /** Sits inside the box, before the text. */
+    leading?: ReactNode;
+    /** Sits inside the box, after the text; usually an `IconButton`. */
+    accessory?: ReactNode;
+    ref?: Ref<TextInput>;
+  };
+
+export function TextField(props: TextFieldProps) {
+  const {
+    label,
+    hideLabel,
+    error,
+    warning,
+    hint,
+    kind = 'text',
+    leading,
+    accessory,
+    ...input
+  } = props;
+  const theme = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} hideLabel={hideLabel} error={error} warning={warning} hint={hint}>
+      <View style={fieldBoxStyle(theme, { error, warning, focused })}>
+        {leading}
+        <TextInput
+          accessibilityLabel={label}
+          accessibilityHint={error ?? warning}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={theme.colours.placeholder}
+          cursorColor={theme.colours.accent}
+          {...KEYBOARDS[kind]}
+          {...input}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            { color: theme.colours.text },
+            input.style,
+          ]}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+        />
+        {accessory}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { ...inputText, alignSelf: 'stretch', padding: spacing.md },
+  multiline: { minHeight: 92, maxHeight: 220, textAlignVertical: 'top' },
+});
