@@ -1,0 +1,38 @@
+// A task's reminder is owed until the assignee's phone has pulled the task, or it has been mailed.
+import type { Task } from '@cardhaul/domain';
+import type { Database } from './pool';
+import type { TeamScope } from './syncedRows';
+
+export type DueTask = Pick<Task, 'id' | 'version' | 'title' | 'contact_id'>;
+export type OwedReminder = { team_id: string; email: string; tasks: DueTask[] };
+
+/** One row for each assignee, with all their tasks that fell due by `now`. */
+export async function findOwedReminders(db: Database, now: Date): Promise<OwedReminder[]> {
+  const { rows } = await db.query<OwedReminder>(
+    `SELECT team_id, email, json_agg(
+       json_build_object('id', tasks.id, 'version', version, 'title', title, 'contact_id', contact_id)
+       ORDER BY due_at
+     ) AS tasks
+     FROM tasks JOIN users ON users.id = tasks.assignee_id
+     WHERE status = 'open' AND reminder_owed AND due_at <= $1
+     GROUP BY team_id, email`,
+    [now],
+  );
+  return rows;
+}
+
+/**
+ * Settles only these versions, as a later one may have another assignee or time. This runs without
+ * the team's lock, so it skips a row that a write is changing rather than risk a deadlock.
+ */
+export async function settleReminders({ db, teamId }: TeamScope, tasks: DueTask[]): Promise<void> {
+  await db.query(
+    `UPDATE tasks SET reminder_owed = false
+     WHERE team_id = $1 AND id IN (
+       SELECT id FROM tasks JOIN unnest($2::uuid[], $3::int[]) AS seen (id, version) USING (id, version)
+       WHERE team_id = $1 AND reminder_owed
+       FOR UPDATE OF tasks SKIP LOCKED
+     )`,
+    [teamId, tasks.map((task) => task.id), tasks.map((task) => task.version)],
+  );
+}

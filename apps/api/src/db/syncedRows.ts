@@ -1,0 +1,35 @@
+// What the tables of contacts, notes, tasks, tags, events and custom fields have in common.
+import type { CollectionName, SyncedRecord } from '@cardhaul/domain';
+import type { Database } from './pool';
+
+/** A connection, and the one team that a statement may touch. */
+export type TeamScope = { db: Database; teamId: string };
+
+/** The part of a team write that stamps a changed row, and has the team's phones told of it. */
+export type Stamp = TeamScope & {
+  revision: number;
+  now: Date;
+  changed: (name: CollectionName) => void;
+};
+
+/** A record to be stored, new or changed. Saving it sets its team, version and times. */
+export type Draft<Row extends SyncedRecord> = Omit<Row, keyof SyncedRecord> &
+  Partial<SyncedRecord> & { id: string };
+
+export const SYNCED_COLUMNS = 'id, team_id, version, field_edited_at, created_at, updated_at';
+
+/** The first six columns of each save, which `stampValues` fills as $1 to $6. */
+export const STAMP_COLUMNS = 'team_id, id, revision, field_edited_at, created_at, updated_at';
+
+export const stampValues = ({ teamId, revision, now }: Stamp, draft: Draft<SyncedRecord>) => [
+  teamId,
+  draft.id,
+  revision,
+  draft.field_edited_at ?? {},
+  draft.created_at ?? now,
+  now,
+];
+
+/** What a save changes in the stamp of a row that exists, which it must call `saved`. */
+export const RESTAMP = `version = saved.version + 1, revision = excluded.revision,
+  field_edited_at = excluded.field_edited_at, updated_at = excluded.updated_at`;

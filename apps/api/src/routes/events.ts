@@ -1,0 +1,14 @@
+import { canManage, eventEditSchema, newEventSchema } from '@cardhaul/domain';
+import { Router } from 'express';
+import type { AppContext } from '../context';
+import { pullEvents } from '../db/events';
+import { createEvent, deleteEvent, editEvent } from '../services/events';
+import { NO_BODY, handleChange, handleCreate, handlePull } from './recordHandlers';
+
+export function eventsRouter(context: AppContext): Router {
+  return Router()
+    .get('/events', handlePull(context, pullEvents))
+    .post('/events', handleCreate(context, canManage, newEventSchema, createEvent))
+    .patch('/events/:id', handleChange(context, canManage, eventEditSchema, editEvent))
+    .delete('/events/:id', handleChange(context, canManage, NO_BODY, deleteEvent));
+}
