@@ -1,0 +1,40 @@
+import { LIMITS, PHOTO } from '@cardhaul/domain';
+import sharp, { type Sharp } from 'sharp';
+import { ReaderError } from '../readerError';
+
+export const CHANNELS = 3;
+
+/** Red, green and blue bytes, row by row. */
+export type Picture = { pixels: Uint8Array; width: number; height: number };
+
+export async function decodePhoto(file: Uint8Array): Promise<Picture> {
+  try {
+    return await toPicture(
+      sharp(file, { limitInputPixels: LIMITS.imagePixels, autoOrient: true, failOn: 'truncated' })
+        .resize(PHOTO.longSide, PHOTO.longSide, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .toColourspace('srgb'),
+    );
+  } catch (cause) {
+    throw new ReaderError('bad-image', { cause });
+  }
+}
+
+/** Turns the photo by the quarter turns that bring print running at `angle` nearest to level. */
+export async function encodeUpright(photo: Picture, angle: number) {
+  const quarterTurns = Math.round(angle / (Math.PI / 2));
+  const { data, info } = await toSharp(photo)
+    .rotate(-90 * quarterTurns)
+    .jpeg({ quality: PHOTO.quality * 100 })
+    .toBuffer({ resolveWithObject: true });
+  return { jpeg: data, width: info.width, height: info.height };
+}
+
+export function toSharp({ pixels, width, height }: Picture): Sharp {
+  return sharp(pixels, { raw: { width, height, channels: CHANNELS } });
+}
+
+export async function toPicture(image: Sharp): Promise<Picture> {
+  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height };
+}

@@ -1,0 +1,17 @@
+import { readFileSync } from 'node:fs';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { toSharp, type Picture } from './photo';
+
+// Unless it is handed its own code, the library fetches it from a CDN.
+const wasm = readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
+prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer } });
+
+/** The text of each QR code in the photo. */
+export async function readQrCodes(photo: Picture): Promise<string[]> {
+  const data = new Uint8ClampedArray(await toSharp(photo).ensureAlpha().raw().toBuffer());
+  const codes = await readBarcodes(
+    { data, width: photo.width, height: photo.height },
+    { formats: ['QRCode'], tryRotate: false },
+  );
+  return codes.map((code) => code.text);
+}
