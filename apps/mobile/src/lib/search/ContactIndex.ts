@@ -1,0 +1,89 @@
+import type { Contact, Note } from '@cardhaul/domain';
+import { detailsText, headingText, phonesText } from './contactText';
+import { listChanges } from './listChanges';
+import { searchable } from './searchTerms';
+
+type Entry = {
+  heading: string;
+  details: string;
+  phones: string;
+  notes: Map<string, string>;
+  text: string;
+};
+type Records = { contacts: readonly Contact[]; notes: readonly Note[] };
+
+/** `text` is all of the contact's words: its heading, details and notes. */
+export type IndexedContact = Pick<Entry, 'heading' | 'phones' | 'text'> & { contact: Contact };
+
+/** Few enough to fold within a frame on a slow phone. */
+const RECORDS_PER_STEP = 500;
+
+/**
+ * Each contact's folded text, with its notes. Folding is the slow part of searching, so `update`
+ * only queues the records that changed, and `step` folds them a few at a time.
+ */
+export class ContactIndex {
+  private known: Records = { contacts: [], notes: [] };
+  private entries = new Map<string, Entry>();
+  private steps: (() => void)[] = [];
+
+  get isComplete(): boolean {
+    return this.steps.length === 0;
+  }
+
+  update(records: Records): void {
+    const contacts = listChanges(this.known.contacts, records.contacts);
+    const notes = listChanges(this.known.notes, records.notes);
+    this.known = records;
+    this.queue(contacts.added, (contact) => this.addContact(contact));
+    this.queue(notes.removed, (note) => this.setNoteText(note, ''));
+    this.queue(notes.added, (note) => this.setNoteText(note, note.text ?? ''));
+  }
+
+  step(): void {
+    this.steps.shift()?.();
+  }
+
+  /** Leaves out the contacts that are still queued. */
+  lookUp(contacts: Contact[]): IndexedContact[] {
+    const found: IndexedContact[] = [];
+    contacts.forEach((contact) => {
+      const entry = this.entries.get(contact.id);
+      if (entry)
+        found.push({ contact, heading: entry.heading, phones: entry.phones, text: entry.text });
+    });
+    return found;
+  }
+
+  private queue<Item>(items: Item[], index: (item: Item) => void): void {
+    for (let start = 0; start < items.length; start += RECORDS_PER_STEP) {
+      this.steps.push(() => items.slice(start, start + RECORDS_PER_STEP).forEach(index));
+    }
+  }
+
+  private addContact(contact: Contact): void {
+    const entry = this.entryOf(contact.id);
+    entry.heading = headingText(contact);
+    entry.details = detailsText(contact);
+    entry.phones = phonesText(contact);
+    entry.text = wholeText(entry);
+  }
+
+  private setNoteText(note: Note, text: string): void {
+    const entry = this.entryOf(note.contact_id);
+    entry.notes.set(note.id, searchable(text));
+    entry.text = wholeText(entry);
+  }
+
+  private entryOf(contactId: string): Entry {
+    let entry = this.entries.get(contactId);
+    if (!entry) {
+      entry = { heading: '', details: '', phones: '', notes: new Map(), text: '' };
+      this.entries.set(contactId, entry);
+    }
+    return entry;
+  }
+}
+
+const wholeText = ({ heading, details, notes }: Entry) =>
+  [heading, details, ...notes.values()].join('\n');
