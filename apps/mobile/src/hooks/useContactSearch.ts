@@ -1,0 +1,51 @@
+import { useEffect, useMemo, useState } from 'react';
+import { NO_FILTER, filterContacts, type ContactFilter } from '../lib/search/contactFilter';
+import { ContactIndex } from '../lib/search/ContactIndex';
+import { createContactSorter, type ContactOrder } from '../lib/search/contactOrder';
+import { createSearch } from '../lib/search/contactSearch';
+import { useRecords } from './useRecords';
+
+type Options = { filter?: ContactFilter; order?: ContactOrder };
+
+/** While `isIndexing`, just after a large directory opens, a search may not have every match yet. */
+export function useContactSearch(
+  query: string,
+  { filter = NO_FILTER, order = 'recent' }: Options = {},
+) {
+  const everyone = useRecords('contacts');
+  const tags = useRecords('tags');
+  const progress = useIndexProgress();
+
+  const sort = useMemo(() => createContactSorter(order), [order]);
+  const sorted = useMemo(() => sort(everyone), [sort, everyone]);
+  const listed = useMemo(() => filterContacts(sorted, filter), [sorted, filter]);
+  const search = useMemo(
+    () => createSearch(progress.index.lookUp(listed), tags),
+    [progress, listed, tags],
+  );
+  const contacts = useMemo(() => (query.trim() ? search(query) : listed), [search, listed, query]);
+  return { contacts, isIndexing: !progress.isComplete };
+}
+
+/** Indexes between frames, so that neither the list nor the keyboard waits for it. */
+function useIndexProgress() {
+  const contacts = useRecords('contacts');
+  const notes = useRecords('notes');
+  const [progress, setProgress] = useState(() => ({
+    index: new ContactIndex(),
+    isComplete: false,
+  }));
+  const { index } = progress;
+
+  useEffect(() => {
+    index.update({ contacts, notes });
+    let timer = setTimeout(function work() {
+      index.step();
+      if (index.isComplete) setProgress({ index, isComplete: true });
+      else timer = setTimeout(work);
+    });
+    return () => clearTimeout(timer);
+  }, [index, contacts, notes]);
+
+  return progress;
+}
