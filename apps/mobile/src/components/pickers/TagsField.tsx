@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRecords } from '../../hooks/useRecords';
+import { sortTags } from '../../lib/tags';
+import { spacing } from '../../theme';
+import { PickerField } from '../PickerField';
+import { TagChip } from './TagChip';
+import { TagsSheet } from './TagsSheet';
+
+type Props = {
+  value: string[];
+  onChange: (tagIds: string[]) => void;
+  label?: string;
+  error?: string;
+};
+
+export function TagsField({ value, onChange, label = 'Tags', error }: Props) {
+  const [open, setOpen] = useState(false);
+  const chosen = sortTags(useRecords('tags').filter((tag) => value.includes(tag.id)));
+  return (
+    <>
+      <PickerField
+        label={label}
+        error={error}
+        icon="pricetags-outline"
+        placeholder="Add tags"
+        value={chosen.map((tag) => tag.name).join(', ')}
+        onPress={() => setOpen(true)}
+      >
+        {chosen.length > 0 && (
+          <View style={styles.chips}>
+            {chosen.map((tag) => (
+              <TagChip key={tag.id} tag={tag} />
+            ))}
+          </View>
+        )}
+      </PickerField>
+      <TagsSheet visible={open} value={value} onChange={onChange} onClose={() => setOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps one row of chips as tall as any other field.
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginVertical: -spacing.xs },
+});
