@@ -1,0 +1,96 @@
+import type { Member, Membership, Role } from '@cardhaul/domain';
+import { pullPage } from './paging';
+import { onlyRow, type Database } from './pool';
+
+/** The part of a team write that a changed row is stamped with. */
+type Stamp = { db: Database; teamId: string; revision: number; now: Date };
+
+export type MembershipChanges = Partial<Pick<Member, 'role' | 'status'>> & {
+  left_by_choice?: boolean;
+};
+
+// Memberships are only changed online, so no phone has to compare the times of two edits.
+const COLUMNS = `id, team_id, user_id, display_name, email, role, status, joined_at,
+  version, created_at, updated_at, '{}'::json AS field_edited_at`;
+
+const SELECT_MEMBER = `SELECT ${COLUMNS} FROM members WHERE team_id = $1 AND user_id = $2`;
+
+export const pullMembers = (db: Database, teamId: string, since: unknown) =>
+  pullPage<Member>(db, { table: 'members', columns: COLUMNS }, teamId, since);
+
+/** Finds former members too: check `status`. */
+export async function findMember(
+  db: Database,
+  teamId: string,
+  userId: string,
+): Promise<Member | undefined> {
+  const { rows } = await db.query<Member>(SELECT_MEMBER, [teamId, userId]);
+  return rows[0];
+}
+
+export async function findActiveMembership(db: Database, userId: string) {
+  const { rows } = await db.query<Membership>(
+    `SELECT team_id, user_id, role, status, joined_at FROM memberships
+     WHERE user_id = $1 AND status = 'active'`,
+    [userId],
+  );
+  return rows[0];
+}
+
+export async function listActiveUserIds(db: Database, teamId: string): Promise<string[]> {
+  const { rows } = await db.query<{ user_id: string }>(
+    `SELECT user_id FROM memberships WHERE team_id = $1 AND status = 'active'`,
+    [teamId],
+  );
+  return rows.map((row) => row.user_id);
+}
+
+export async function needsReadmission(db: Database, teamId: string, userId: string) {
+  const { rowCount } = await db.query(
+    `SELECT FROM memberships
+     WHERE team_id = $1 AND user_id = $2 AND status = 'removed' AND NOT left_by_choice`,
+    [teamId, userId],
+  );
+  return rowCount === 1;
+}
+
+export async function countActiveMembers(db: Database, teamId: string): Promise<number> {
+  const result = await db.query<{ count: number }>(
+    `SELECT count(*) FROM memberships WHERE team_id = $1 AND status = 'active'`,
+    [teamId],
+  );
+  return onlyRow(result).count;
+}
+
+export async function activateMembership(
+  { db, teamId, revision, now }: Stamp,
+  userId: string,
+  role: Role,
+): Promise<void> {
+  await db.query(
+    `INSERT INTO memberships
+       (team_id, user_id, role, status, revision, joined_at, created_at, updated_at)
+     VALUES ($1, $2, $3, 'active', $4, $5, $5, $5)
+     ON CONFLICT (team_id, user_id) DO UPDATE
+     SET role = $3, status = 'active', left_by_choice = false, revision = $4, joined_at = $5,
+         updated_at = $5, version = memberships.version + 1`,
+    [teamId, userId, role, revision, now],
+  );
+}
+
+/** With no changes, this still makes teammates pull the member again, as after a new name. */
+export async function updateMembership(
+  { db, teamId, revision, now }: Stamp,
+  userId: string,
+  changes: MembershipChanges = {},
+): Promise<Member> {
+  await db.query(
+    `UPDATE memberships
+     SET role = coalesce($3, role), status = coalesce($4, status),
+         left_by_choice = coalesce($5, left_by_choice),
+         revision = $6, updated_at = $7, version = version + 1
+     WHERE team_id = $1 AND user_id = $2`,
+    [teamId, userId, changes.role, changes.status, changes.left_by_choice, revision, now],
+  );
+  return onlyRow(await db.query<Member>(SELECT_MEMBER, [teamId, userId]));
+}
