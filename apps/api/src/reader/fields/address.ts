@@ -1,0 +1,93 @@
+import { likelihoodOf, type Candidate } from './evidence';
+import { hasBusinessWord, hasJobWord, hasLegalForm, isPlace, isSlogan } from './kinds';
+import { after, areAligned, below } from './layout';
+import { joinPhrases, sharesPrint, slicePhrase, trimPhrase, type Phrase } from './phrase';
+import { hasDigit } from './scripts';
+import { splitWords } from './wordList';
+import { ADDRESS_LABELS, PREMISES_WORDS, STREET_WORDS } from './words/addresses';
+import { ENDORSEMENT_WORDS } from './words/companies';
+import { IDENTIFIER_LABELS } from './words/labels';
+import { COUNTRIES, PLACES } from './words/places';
+
+const POSTCODES = [
+  /(?:^|[ ,-])(?:\d{4,5}|\d{3} \d\d|\d\d-\d{3}|\d{4}-\d{3}|\d{4} ?[A-Z]{2}),? ?\p{Lu}\p{L}{2}/u, // Before the town
+  /\p{L}{2}[ .,:–-]*(?:\d{5,6}|\d{3} \d{3}|\d{5}-\d{3,4}|\d{3}-\d{4})(?![\d-])/u, // After it
+  /\b[A-Z]{2,3},? \d{4}$/, // Australia
+  /\b[A-Z]{1,2}\d[A-Z\d]? ?[\dO][A-Z]{2}\b/, // Britain
+  /\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/, // Canada
+  /^[〒T]? ?\d{3}-\d{4}/, // Japan
+];
+
+const EAST_ASIAN_UNITS =
+  /[都道府県省市区區县縣町村郡镇鎮乡鄉路街巷弄号號楼樓層层階栋棟室]|丁目|番地|[시도구군읍면동로길층호](?=[ ,\d]|$)/g;
+const HOUSE_NUMBER =
+  /^(?:#|No\.?:? ?)?\d[\dA-Za-z/-]*,? \p{L}|\p{L}[.,]? ?\d{1,4} ?[A-Za-z]?(?:[/-]\d+)?(?:,| ?-|$)/u;
+
+const hasPostcode = ({ text }: Phrase) => POSTCODES.some((postcode) => postcode.test(text));
+const hasStreet = ({ text, words }: Phrase) =>
+  STREET_WORDS.isIn(words) || /^(?:C\/|R\. )/.test(text);
+
+function withoutLabel(phrase: Phrase): Phrase {
+  const label =
+    /^[^:\d]+:|^(?:Address|Add\.|A\.? (?=\d)|地址|住所|주소)/i.exec(phrase.text)?.[0] ?? '';
+  return ADDRESS_LABELS.ends(splitWords(label))
+    ? trimPhrase(slicePhrase(phrase, label.length))
+    : phrase;
+}
+
+export function addressLikelihood(phrase: Phrase): number {
+  const { text, words } = phrase;
+  const eastAsianUnits = text.match(EAST_ASIAN_UNITS)?.length ?? 0;
+  const isNumbered = hasDigit(text);
+  return likelihoodOf(-3, {
+    labelled: [withoutLabel(phrase) !== phrase, 3],
+    street: [hasStreet(phrase), 2.3],
+    premises: [PREMISES_WORDS.isIn(words), 1.7],
+    postcode: [hasPostcode(phrase), 2.3],
+    houseNumber: [HOUSE_NUMBER.test(text), 1.7],
+    namesPlace: [PLACES.isIn(words), 1.3],
+    onlyAPlace: [isPlace(phrase), 1.5],
+    commas: [text.includes(','), 1.2],
+    eastAsianUnits: [eastAsianUnits >= (isNumbered ? 2 : 4), 5],
+    legalForm: [!isNumbered && hasLegalForm(phrase), -5],
+    businessWord: [!isNumbered && hasBusinessWord(phrase), -1.5],
+    jobWord: [!isNumbered && hasJobWord(phrase), -4],
+    identifier: [IDENTIFIER_LABELS.isIn(words) || ENDORSEMENT_WORDS.isIn(words), -2],
+    slogan: [isSlogan(phrase), -1.5],
+    largePrint: [phrase.size > 1.35, -2],
+  });
+}
+
+/** A line too weak to be an address alone still belongs to one that it adjoins. */
+const COULD_BELONG = 0.17;
+
+function nextLine(last: Phrase, address: Phrase, lines: Phrase[]): Phrase | undefined {
+  const lower = below(address, lines);
+  const next = after(last, lines, 2) ?? (lower && areAligned(address, lower) ? lower : undefined);
+  if (!next || sharesPrint(next, address)) return undefined;
+  const isComplete = hasStreet(address) && hasPostcode(last) && !hasStreet(last);
+  const startsAnother = (isComplete || COUNTRIES.ends(last.words)) && hasDigit(next.text);
+  return startsAnother || withoutLabel(next) !== next ? undefined : next;
+}
+
+function addressFrom(first: Phrase, lines: Phrase[]): Phrase {
+  let address = first;
+  for (let line = nextLine(first, address, lines); line; line = nextLine(line, address, lines)) {
+    address = joinPhrases(address, line, address.text.endsWith(',') ? ' ' : ', ');
+  }
+  return address;
+}
+
+/** Every block of lines that could be an address, each joined into one phrase. */
+export function addressCandidates(phrases: Phrase[]): Candidate[] {
+  const lines = phrases.filter((phrase) => addressLikelihood(phrase) > COULD_BELONG);
+  const addresses: Phrase[] = [];
+  for (const line of lines) {
+    if (!addresses.some((address) => sharesPrint(address, line)))
+      addresses.push(addressFrom(line, lines));
+  }
+  return addresses.map((phrase) => ({ phrase, likelihood: addressLikelihood(phrase) }));
+}
+
+export const addressText = (phrase: Phrase) =>
+  withoutLabel(phrase).text.replace(/^[T7テ干] ?(?=\d{3}-\d{4} ?\p{sc=Han})/u, '〒');

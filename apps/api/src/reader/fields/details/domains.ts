@@ -1,0 +1,28 @@
+import { parse } from 'tldts';
+
+/** Endings that need no "www" to be believed. "B.Tech" and "Co.Ltd" also end in real ones. */
+const FAMILIAR_ENDING = /^(?:com|net|org|edu|gov|info|biz)$/;
+
+/** Labels and dots, with the stray spaces and commas that the recogniser puts beside a dot. */
+export const PRINTED_DOMAIN =
+  /[\p{sc=Latin}\d][\p{sc=Latin}\d-]*(?:(?:\.|(?: \. ?|[., ] ?)(?=(?:com|net|org|edu|gov|co\.[a-z]{2})\b)|(?: \.|\. |,)(?=[a-z]{2}$))[\p{sc=Latin}\d-]+)*/u
+    .source;
+
+export const endingOf = (domain: string) => domain.slice(domain.lastIndexOf('.') + 1);
+
+export const hasFamiliarEnding = (domain: string) => FAMILIAR_ENDING.test(endingOf(domain));
+
+export const hasRealEnding = (domain: string) =>
+  domain.includes('.') && parse(domain).isIcann === true;
+
+/** The part that names the owner: "acme" in "mail.acme.co.uk". */
+export const ownerOf = (domain: string) => parse(domain).domainWithoutSuffix ?? '';
+
+export function repairDomain(printed: string): string {
+  const domain = printed.toLowerCase().replace(/[ .,]+/g, '.');
+  if (hasRealEnding(domain)) return domain;
+  return domain
+    .replace(/\.(?:c[o0ae](?:m|rn|n|in|ni|r)|om)$/, '.com')
+    .replace(/\.(com|net|org)[a-z\d]$/, '.$1')
+    .replace(/(?<=[^.]{3})(com|net|org)$/, '.$1');
+}

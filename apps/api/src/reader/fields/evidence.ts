@@ -1,0 +1,52 @@
+import { sharesPrint, type Phrase } from './phrase';
+
+/**
+ * Named clues, each with its weight in log-odds: 1 makes a reading about three times likelier and
+ * -1 about three times less likely.
+ */
+export type Evidence = Record<string, [holds: boolean, weight: number]>;
+
+export type Candidate = { phrase: Phrase; likelihood: number };
+
+/** Under this likelihood a field is left empty rather than guessed. */
+const WORTH_OFFERING = 0.4;
+
+/** The confidence of a value that someone should look at, and of one that they need not. */
+export const DOUBTFUL = 0.5;
+export const CONFIRMED = 0.98;
+
+/** From 0 to 1, starting from the odds that any one phrase has before it is looked at. */
+export function likelihoodOf(prior: number, evidence: Evidence): number {
+  const logOdds = Object.values(evidence).reduce(
+    (sum, [holds, weight]) => (holds ? sum + weight : sum),
+    prior,
+  );
+  return 1 / (1 + Math.exp(-logOdds));
+}
+
+/** Of equally likely candidates, the first wins. */
+export function likeliest<Item extends Candidate>(candidates: Item[]): Item | undefined {
+  return candidates
+    .filter(({ likelihood }) => likelihood >= WORTH_OFFERING)
+    .sort((first, second) => second.likelihood - first.likelihood)[0];
+}
+
+/** How far the recogniser can be trusted on a phrase: it is as good as its weakest character. */
+export function legibilityOf({ text, characterScores }: Phrase): number {
+  const scores = characterScores.filter((_, index) => /[\p{L}\p{N}]/u.test(text.charAt(index)));
+  return Math.min(1, ...scores);
+}
+
+/** Logos, icons and scripts that the recogniser lacks come out as noise that it is unsure of. */
+export function isGarbled({ characterScores }: Phrase): boolean {
+  return characterScores.reduce((sum, score) => sum + score, 0) < 0.78 * characterScores.length;
+}
+
+const oddsOf = ({ likelihood }: Candidate) => likelihood / (1 - likelihood);
+
+/** A value is in doubt when it is unlikely, hard to read, or has a rival elsewhere on the card. */
+export function confidenceIn(chosen: Candidate, rivals: Candidate[] = []): number {
+  const rivalOdds = rivals.filter(({ phrase }) => !sharesPrint(phrase, chosen.phrase)).map(oddsOf);
+  const share = oddsOf(chosen) / (oddsOf(chosen) + Math.max(1, ...rivalOdds));
+  return Math.min(share, legibilityOf(chosen.phrase));
+}

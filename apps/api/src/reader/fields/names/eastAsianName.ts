@@ -1,0 +1,39 @@
+import { hasHangul } from '../scripts';
+import { EAST_ASIAN_SURNAMES, JAPANESE_SURNAME_ENDINGS } from '../words/eastAsianSurnames';
+import type { PersonName } from './personName';
+
+const COURTESY = / ?(?:(?:[工理医農]学)?博士|硕士|碩士|先生|女士|小姐|様|박사|님)$/;
+const NAME_SHAPE =
+  /^(?:\p{sc=Hangul}{2,4}|\p{sc=Han}{2,6}|\p{sc=Han}{1,3}[\p{sc=Hiragana}\p{sc=Katakana}]{2,4}\p{sc=Han}?)$/u;
+
+const isSurname = (text: string) =>
+  EAST_ASIAN_SURNAMES.has(text) ||
+  (text.length === 2 && JAPANESE_SURNAME_ENDINGS.has(text.charAt(1)));
+
+/** One printed space decides. Widely spaced characters, or none spaced, leave it to the lists. */
+function surnameLength(groups: string[]): number {
+  const [firstGroup = ''] = groups;
+  if (groups.length === 2 && firstGroup.length <= 3) return firstGroup.length;
+  const name = groups.join('');
+  const known = [3, 2, 1].find(
+    (length) => length < name.length && isSurname(name.slice(0, length)),
+  );
+  if (name.length >= 4 && !hasHangul(name)) return Math.max(known ?? 2, 2);
+  return known ?? 1;
+}
+
+/** Chinese, Japanese and Korean names: the family name comes first. */
+export function parseEastAsianName(text: string): PersonName | undefined {
+  const groups = text.replace(COURTESY, '').split(' ');
+  const name = groups.join('');
+  if (!NAME_SHAPE.test(name)) return undefined;
+
+  const last = name.slice(0, surnameLength(groups));
+  return {
+    first: name.slice(last.length),
+    last,
+    words: [...name],
+    isFamiliar: isSurname(last),
+    isIntroduced: COURTESY.test(text),
+  };
+}

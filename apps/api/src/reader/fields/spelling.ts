@@ -1,0 +1,70 @@
+// How names turn into email addresses and domains.
+import { distance } from 'fastest-levenshtein';
+import { LINKING_WORDS } from './words/prose';
+
+/** Letters only, and "mueller" the same as "muller". */
+const plain = (text: string) => text.replace(/[^a-z]/g, '').replace(/(?<=[aou])e/g, '');
+
+const initialsOf = (words: string[]) => words.map((word) => word.charAt(0)).join('');
+
+/** The same but for a slip or two of the recogniser. */
+export function areNearlyEqual(first: string, second: string): boolean {
+  const slipsAllowed = Math.min(2, Math.floor(Math.min(first.length, second.length) / 5));
+  return distance(first, second) <= slipsAllowed;
+}
+
+/** "ann.lee", "alee", "annl" and "lee" all spell Ann Lee, and "rob" spells Robert. */
+export function mailboxSpells(mailbox: string, nameWords: string[]): boolean {
+  const letters = plain(mailbox);
+  const words = nameWords.map(plain).filter(Boolean);
+  const explains = (word: string) => {
+    if (word.length < 2 || !letters.includes(word)) return false;
+    const rest = letters.replace(word, '');
+    const restIsName = words.some((other) => other !== word && rest.startsWith(other.charAt(0)));
+    return word.length >= 5 || rest === '' || (restIsName && (word.length > 2 || rest.length < 3));
+  };
+  return (
+    words.some(explains) ||
+    (letters.length >= 3 && words.some((word) => word.startsWith(letters))) ||
+    (words.length > 1 && usualMailboxes(words).some((usual) => areNearlyEqual(usual, letters)))
+  );
+}
+
+export function mailboxHasInitials(mailbox: string, nameWords: string[]): boolean {
+  const initials = initialsOf(nameWords);
+  const letters = mailbox.replace(/[^a-z]/g, '');
+  const isShort = letters.length >= 2 && letters.length <= 3;
+  return (
+    isShort &&
+    initials.length > 1 &&
+    letters[0] === initials[0] &&
+    letters.at(-1) === initials.at(-1)
+  );
+}
+
+/** The mailboxes that companies most often make of a name, without their dots. */
+export function usualMailboxes(nameWords: string[]): string[] {
+  const [first = '', last = ''] = [nameWords[0], nameWords.at(-1)];
+  return [nameWords.join(''), first + last, last + first, first.charAt(0) + last];
+}
+
+/** Whether the brand is all of the words, as "acmetools" is of Acme Tools. */
+export const brandSpells = (brand: string, words: string[]) =>
+  plain(brand) !== '' && areNearlyEqual(plain(brand), plain(words.join('')));
+
+/** Whether the brand is made from the words: "acme", "acme-group" or "ats" for Acme Tool Supply. */
+export function brandEchoes(brand: string, words: string[]): boolean {
+  const letters = plain(brand);
+  const mainWords = LINKING_WORDS.removeFrom(words).map(plain).filter(Boolean);
+  const [first = ''] = mainWords;
+  const joined = plain(words.join(''));
+  if (letters.length < 2 || joined.length < 2) return false;
+  return (
+    mainWords.includes(letters) ||
+    (letters.length >= 4 && joined.includes(letters)) ||
+    letters.startsWith(joined) ||
+    (first.length >= 3 && letters.startsWith(first)) ||
+    (first.length >= 5 && letters.includes(first)) ||
+    (mainWords.length >= 3 && letters.startsWith(initialsOf(mainWords).slice(0, 3)))
+  );
+}
