@@ -7,8 +7,10 @@ import { createPool } from '../src/db/pool';
 import { createLogger } from '../src/lib/logger';
 import type { Mailer } from '../src/lib/mailer';
 import { exitWithMessage, runUntilSignalled } from '../src/lifecycle';
+import { prepareMediaFolder } from '../src/services/mediaFiles';
 import { startServerForBrowsers } from './browserAccess';
 import { prepareDatabase } from './database';
+import { seedDemoTeam } from './demoTeam';
 import { DEFAULT_SETTINGS } from './settings';
 import { startSourceReader } from './sourceReader';
 import { standInStores } from './storeStandIn';
@@ -36,6 +38,7 @@ async function main(): Promise<void> {
     MEDIA_DIR: path.join(__dirname, '../../../.data/media'),
   });
   await prepareDatabase(config.databaseUrl);
+  await prepareMediaFolder(config);
 
   const logger = createLogger('warn');
   const context: AppContext = {
@@ -47,7 +50,7 @@ async function main(): Promise<void> {
     stores: standInStores,
     now: () => new Date(),
   };
-  const logins: { role: string; email: string }[] = [];
+  const logins = await seedDemoTeam(context);
   runUntilSignalled(context, await startServerForBrowsers(context, createApp(context)));
 
   console.log(`\nThe Cardhaul API is at ${config.publicUrl}`);

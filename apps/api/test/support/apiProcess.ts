@@ -7,8 +7,8 @@ import path from 'node:path';
  * the routes that set scenes in it. With `sharing`, it is a second process of that API instead.
  * With `stores`, it sells plans, and so applies the free plan's limits.
  */
-export async function startApiProcess({ sharing = null, stores = false, readerWorkers = 1 } = {}) {
-  const options = JSON.stringify({ sharedSettings: sharing?.settings, stores, readerWorkers });
+export async function startApiProcess({ sharing = null, ...choices } = {}) {
+  const options = JSON.stringify({ sharedSettings: sharing?.settings, ...choices });
   const child = fork(path.join(__dirname, 'apiProcessMain.ts'), [options], {
     cwd: path.join(__dirname, '../..'),
     execArgv: ['--import', 'tsx'],

@@ -4,6 +4,7 @@ import { startServerForBrowsers } from '../../dev/browserAccess';
 import { prepareDatabase } from '../../dev/database';
 import { standInStores } from '../../dev/storeStandIn';
 import { createApp } from '../../src/app';
+import { createLogger } from '../../src/lib/logger';
 import { exitWithMessage } from '../../src/lifecycle';
 import { createTestTeam, createTestUser } from './people';
 import { createTestContext, newTestSettings, removeTestData } from './testContext';
@@ -27,11 +28,11 @@ function sceneRouter({ context, clock, mailbox }) {
     });
 }
 
-async function main({ sharedSettings, stores, readerWorkers }) {
+async function main({ sharedSettings, stores = false, readerWorkers = 1, logLevel = 'error' }) {
   const settings = sharedSettings ?? newTestSettings();
   const parts = createTestContext(
     { ...settings, READER_WORKERS: String(readerWorkers) },
-    { stores: stores ? standInStores : {} },
+    { stores: stores ? standInStores : {}, logger: createLogger(logLevel) },
   );
   const { context } = parts;
   await prepareDatabase(settings.DATABASE_URL);

@@ -1,0 +1,170 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { describe, it } from 'node:test';
+import { LIMITS, mediaUrl, thumbnailUrl } from '@cardhaul/domain';
+import sharp from 'sharp';
+import { clearExpired } from '../src/jobs/housekeeping';
+import { createLogger } from '../src/lib/logger';
+import { BLANK_PHOTO } from './support/cannedPhoto';
+import { assertRefused } from './support/refusals';
+import { useTestApi } from './support/testApi';
+
+const api = useTestApi({ logger: createLogger('silent') });
+
+const padded = (start, size = 1000) => Buffer.concat([Buffer.from(start, 'latin1')], size);
+const recording = (brand, size?) => padded(`\0\0\0\x18ftyp${brand}\0\0\0\0isommp42`, size);
+const pdf = (size?) => padded('%PDF-1.4\n', size);
+
+const picture = (width, height, channels = 3) =>
+  sharp({ create: { width, height, channels, background: '#33669980' } });
+
+const newMember = async () => (await api.createTeam({ roles: ['member'] })).member;
+
+async function uploadAndFetch(bytes, addressOf = (url) => url) {
+  const member = await newMember();
+  const { body } = await member.upload(bytes).expect(201);
+  return member.get(addressOf(body.url)).responseType('blob').expect(200);
+}
+
+const storedImage = async (image, addressOf?) =>
+  sharp((await uploadAndFetch(await image.toBuffer(), addressOf)).body).metadata();
+
+const storedFiles = () => fs.readdir(api.context.config.mediaDir, { recursive: true });
+
+/** The next write gets half of its bytes onto the disk. */
+function fillDisk(test) {
+  const { writeFile } = fs;
+  test.mock.method(fs, 'writeFile').mock.mockImplementationOnce(async (file, bytes) => {
+    await writeFile(file, bytes.subarray(0, bytes.length / 2));
+    throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  });
+}
+
+describe('an uploaded image', () => {
+  it('loses its location and other metadata', async () => {
+    const located = picture(80, 40).withExif({ IFD3: { GPSLatitude: '51/1 30/1 0/1' } });
+    assert.equal((await storedImage(located.jpeg())).exif, undefined);
+  });
+
+  it('is turned upright', async () => {
+    const { width, height } = await storedImage(
+      picture(80, 40).withMetadata({ orientation: 6 }).jpeg(),
+    );
+    assert.deepEqual([width, height], [40, 80]);
+  });
+
+  it('is shrunk to 1600 px', async () => {
+    assert.equal((await storedImage(picture(2000, 100).webp())).width, 1600);
+  });
+
+  it('keeps its transparency', async () => {
+    assert.ok((await storedImage(picture(80, 40, 4).png())).hasAlpha);
+  });
+
+  it('has a small thumbnail', async () => {
+    assert.equal((await storedImage(picture(1600, 900).jpeg(), thumbnailUrl)).width, 320);
+  });
+});
+
+describe('a stored file', () => {
+  for (const [phone, brand] of Object.entries({ iPhone: 'M4A ', Android: 'mp42' })) {
+    it(`is served as audio when an ${phone} recorded it`, async () => {
+      assert.equal((await uploadAndFetch(recording(brand))).type, 'audio/mp4');
+    });
+  }
+
+  it('comes back whole when it is a PDF of exactly 20 MB', async () => {
+    const brochure = pdf(LIMITS.brochureBytes);
+    assert.ok((await uploadAndFetch(brochure)).body.equals(brochure));
+  });
+
+  it('is served in the ranges that a player asks for', async () => {
+    const member = await newMember();
+    const { body } = await member.upload(recording('M4A '));
+    const part = member.get(body.url).set('Range', 'bytes=0-1');
+    await part.expect(206).expect('Content-Range', 'bytes 0-1/1000');
+  });
+
+  it('has no range past its end', async () => {
+    const member = await newMember();
+    const { body } = await member.upload(recording('M4A '));
+    await member.get(body.url).set('Range', 'bytes=5000-').expect(416);
+  });
+
+  it('is hidden from other teams', async () => {
+    const { body } = await (await newMember()).upload(BLANK_PHOTO);
+    assertRefused(await (await newMember()).get(body.url), 404, 'NOT_FOUND');
+  });
+
+  it('stays as it is when its id is sent again', async () => {
+    const member = await newMember();
+    const { body } = await member.upload(pdf(100)).expect(201);
+    await member.upload(pdf(200), body.id).expect(200, body);
+    await member.get(body.url).expect('Content-Length', '100');
+  });
+
+  it('cannot be taken over by another team that sends its id', async () => {
+    const { body } = await (await newMember()).upload(pdf());
+    assertRefused(await (await newMember()).upload(pdf(), body.id), 409, 'CONFLICT');
+  });
+});
+
+describe('an upload is refused', () => {
+  const unsupported = {
+    'an SVG': '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+    'an HTML page': '<!doctype html><script>alert(1)</script>',
+    'an empty file': '',
+    'half a JPEG': BLANK_PHOTO.subarray(0, 60),
+  };
+  for (const [name, content] of Object.entries(unsupported)) {
+    it(`when it is ${name}, whatever it is called`, async () => {
+      const upload = (await newMember()).post('/media');
+      const response = await upload.attach('file', Buffer.from(content), 'brochure.pdf');
+      assertRefused(response, 415, 'UNSUPPORTED_TYPE');
+    });
+  }
+
+  const oversize = {
+    'an image over 10 MB': () => padded(BLANK_PHOTO, LIMITS.imageBytes + 1),
+    'a recording over 10 MB': () => recording('M4A ', LIMITS.audioBytes + 1),
+    'a PDF over 20 MB': () => pdf(LIMITS.brochureBytes + 1),
+    'an image over 50 megapixels': () => picture(10_000, 5001).jpeg().toBuffer(),
+  };
+  for (const [name, make] of Object.entries(oversize)) {
+    it(`when it is ${name}, with that limit named`, async () => {
+      const response = await (await newMember()).upload(await make());
+      assertRefused(response, 413, 'TOO_LARGE', new RegExp(name.split(' over ')[1]));
+    });
+  }
+});
+
+describe('a full media disk', () => {
+  it('is named as the cause, and leaves no part of the file behind', async (test) => {
+    const member = await newMember();
+    const before = await storedFiles();
+    fillDisk(test);
+    assertRefused(await member.upload(BLANK_PHOTO), 507, 'STORAGE_FULL', /out of space/);
+    assert.deepEqual(await storedFiles(), before);
+  });
+
+  it('takes the same upload once there is room again', async (test) => {
+    const [member, id] = [await newMember(), randomUUID()];
+    fillDisk(test);
+    await member.upload(BLANK_PHOTO, id).expect(507);
+    await member.upload(BLANK_PHOTO, id).expect(201);
+    await member.get(mediaUrl(id)).expect(200);
+  });
+});
+
+describe('housekeeping', () => {
+  it('clears a file that was left half written, but not one being written now', async () => {
+    const incoming = path.join(api.context.config.mediaDir, 'incoming');
+    const current = `${Date.now()}-current`;
+    await fs.writeFile(path.join(incoming, '1000-abandoned'), 'half');
+    await fs.writeFile(path.join(incoming, current), 'half');
+    await clearExpired(api.context);
+    assert.deepEqual(await fs.readdir(incoming), [current]);
+  });
+});

@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { describe, it } from 'node:test';
+import { LIMITS, thumbnailUrl } from '@cardhaul/domain';
+import { createLogger } from '../src/lib/logger';
+import { cannedPhoto, failingPhoto } from './support/cannedPhoto';
+import { assertRefused } from './support/refusals';
+import { useTestApi } from './support/testApi';
+
+const api = useTestApi({ logger: createLogger('silent') });
+
+const CARD = cannedPhoto({ first_name: 'Ann' });
+
+const newMember = async () => (await api.createTeam({ roles: ['member'] })).member;
+const readsUsed = async (person) => (await person.get('/plan')).body.card_reads.used;
+const watchReader = (test) => test.mock.method(api.context.reader, 'read').mock;
+
+describe('reading a card', () => {
+  it("answers with the reader's fields", async () => {
+    const { body } = await (await newMember()).extract(CARD).expect(200);
+    assert.deepEqual(body.fields.first_name, { value: 'Ann', confidence: 0.95 });
+  });
+
+  it('stores the photo and its thumbnail for the team', async () => {
+    const { member, viewer } = await api.createTeam();
+    const [{ blob_url }] = (await member.extract(CARD)).body.images;
+    await viewer.get(blob_url).expect('Content-Type', 'image/jpeg');
+    await viewer.get(thumbnailUrl(blob_url)).expect('Content-Type', 'image/jpeg');
+  });
+
+  it("hands the reader the phone's region and the badge's code", async (test) => {
+    const reader = watchReader(test);
+    await (await newMember()).extract(CARD).field({ region: 'de', code: 'Größe 42' });
+    const [{ region, code }] = reader.calls[0].arguments;
+    assert.deepEqual([region, code], ['DE', 'Größe 42']);
+  });
+
+  it('accepts a badge code with a NUL byte in it', async () => {
+    await (await newMember()).extract(CARD).field('code', 'A\0B').expect(200);
+  });
+});
+
+describe('a scan that is sent again', () => {
+  it('gets the stored result without being read twice', async (test) => {
+    const reader = watchReader(test);
+    const [member, id] = [await newMember(), randomUUID()];
+    const { body } = await member.extract(CARD, id);
+    await member.extract(CARD, id).expect(200, body);
+    assert.equal(reader.callCount(), 1);
+  });
+
+  it('gets the same photo ids when both copies arrive at once', async () => {
+    const [member, id] = [await newMember(), randomUUID()];
+    const [first, second] = await Promise.all([member.extract(CARD, id), member.extract(CARD, id)]);
+    assert.deepEqual([second.status, second.body], [200, first.body]);
+  });
+
+  it('is read afresh when it has gained a back', async () => {
+    const [member, id] = [await newMember(), randomUUID()];
+    await member.extract(CARD, id);
+    const { body } = await member.extract(CARD, id).attach('back', CARD, 'back.jpg');
+    assert.deepEqual(
+      body.images.map((image) => image.side),
+      ['front', 'back'],
+    );
+  });
+
+  it('counts as one read', async () => {
+    const [member, id] = [await newMember(), randomUUID()];
+    await member.extract(CARD, id);
+    await member.extract(CARD, id).attach('back', CARD, 'back.jpg');
+    assert.equal(await readsUsed(member), 1);
+  });
+
+  it("by another team does not get the first team's result", async () => {
+    const id = randomUUID();
+    await (await newMember()).extract(CARD, id);
+    const { body } = await (await newMember()).extract(cannedPhoto({ first_name: 'Bo' }), id);
+    assert.equal(body.fields.first_name.value, 'Bo');
+  });
+});
+
+describe('a scan that cannot be read', () => {
+  for (const reason of ['no-text', 'bad-image', 'timeout', 'crashed']) {
+    it(`is unreadable when the reader reports ${reason}`, async () => {
+      const response = await (await newMember()).extract(failingPhoto(reason));
+      assertRefused(response, 422, 'UNREADABLE', /Couldn't read this card/);
+    });
+  }
+
+  it('is told when to come back while the reader is busy', async () => {
+    const scan = (await newMember()).extract(failingPhoto('busy'));
+    assertRefused(await scan.expect('Retry-After', /^\d+$/), 503, 'BUSY');
+  });
+
+  it('does not count as a read', async () => {
+    const member = await newMember();
+    await member.extract(failingPhoto('no-text'));
+    assert.equal(await readsUsed(member), 0);
+  });
+
+  it('is refused when it is no image', async () => {
+    const response = await (await newMember()).extract(Buffer.from('Dear Ann'));
+    assertRefused(response, 415, 'UNSUPPORTED_TYPE', /not a JPEG/);
+  });
+
+  it('is refused when it is over 10 MB', async () => {
+    const response = await (
+      await newMember()
+    ).extract(Buffer.concat([CARD], LIMITS.imageBytes + 1));
+    assertRefused(response, 413, 'TOO_LARGE', /10 MB/);
+  });
+});
