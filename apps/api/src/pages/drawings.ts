@@ -15,12 +15,29 @@ const icon = (path: string): SafeHtml =>
     <path d="${path}" />
   </svg>`;
 
-/** Two fanned cards inside scan corners, on a 24-unit square. */
-export const BRAND_MARK_PATH =
-  'M2 7V4a2 2 0 0 1 2-2h3M17 2h3a2 2 0 0 1 2 2v3M22 17v3a2 2 0 0 1-2 2h-3M7 22H4a2 2 0 0 1-2-2v-3M7.5 10.5h10v6h-10zM7.5 14.5 6 9l9.5-2.5 1 4';
+/** The app's icon: two fanned cards inside scan corners. */
+export const BRAND_ICON = html`<svg
+  xmlns="http://www.w3.org/2000/svg"
+  aria-hidden="true"
+  viewBox="-20 -20 136 136"
+  fill="none"
+  stroke-linecap="round"
+>
+  <rect x="-20" y="-20" width="136" height="136" rx="30" fill="#0b4f4a" />
+  <path
+    d="M4 24V16A12 12 0 0 1 16 4h8M72 4h8a12 12 0 0 1 12 12v8M92 72v8a12 12 0 0 1-12 12h-8M24 92h-8A12 12 0 0 1 4 80v-8"
+    stroke="#fff"
+    stroke-width="5.5"
+  />
+  <rect x="19" y="26" width="54" height="34" rx="5" fill="#7fd1c1" transform="rotate(-14 46 43)" />
+  <g transform="rotate(4 50 55)">
+    <rect x="22" y="38" width="56" height="35" rx="5" fill="#fff" />
+    <circle cx="35.5" cy="55.5" r="6" fill="#0b4f4a" />
+    <path d="M48.5 51.5h21M48.5 59.5h13" stroke="#0b4f4a" stroke-width="3.6" />
+  </g>
+</svg>`;
 
 export const ICONS = {
-  brand: icon(BRAND_MARK_PATH),
   addPerson: icon('M13.5 8a4 4 0 1 1-8 0 4 4 0 0 1 8 0M2.5 20.5a7 5.5 0 0 1 14 0M19 8v6M16 11h6'),
   chevron: icon('m9 5 7 7-7 7'),
   document: icon('M14 3H7a2 2 0 0 0-2 2v14a2 2 0 0 0 2 2h10a2 2 0 0 0 2-2V8zv5h5M9 13h6M9 17h4'),

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import sharp, { type ResizeOptions } from 'sharp';
-import { BRAND_MARK_PATH } from './drawings';
+import { BRAND_ICON } from './drawings';
 
 /** Each is about three times its size on the page, which is what a phone's screen shows. */
 export const IMAGE_PLACES = {
@@ -30,15 +30,13 @@ const sizedImages = new LRUCache<string, Buffer, { file: string; place: ImagePla
 export const sizedJpeg = (file: string, place: ImagePlace): Promise<Buffer> =>
   sizedImages.forceFetch(`${place} ${file}`, { context: { file, place } });
 
-const BRAND_ICON_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256" viewBox="-6 -6 36 36">
-  <rect x="-6" y="-6" width="36" height="36" rx="8" fill="#0b4f4a"/>
-  <path d="${BRAND_MARK_PATH}" fill="none" stroke="#fff" stroke-width="1.5" stroke-linecap="round" stroke-linejoin="round"/>
-</svg>`;
-
 let brandIcon: Promise<Buffer> | undefined;
 
 /** A PNG, because chat apps show no SVG in a link's preview. */
 export function brandIconPng(): Promise<Buffer> {
-  brandIcon ??= sharp(Buffer.from(BRAND_ICON_SVG)).png({ palette: true }).toBuffer();
+  brandIcon ??= sharp(Buffer.from(String(BRAND_ICON)))
+    .resize(256)
+    .png({ palette: true })
+    .toBuffer();
   return brandIcon;
 }

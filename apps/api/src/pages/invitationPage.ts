@@ -1,5 +1,5 @@
 import { html } from '@remix-run/html-template';
-import { ICONS } from './drawings';
+import { BRAND_ICON } from './drawings';
 import { BRAND_ICON_PATH, renderPage } from './layout';
 
 /** The same for every code, real or not, so that it tells a guesser nothing. */
@@ -12,7 +12,7 @@ export function invitationPage(code: string, publicUrl: string): string {
   return renderPage(
     preview,
     html`<header>
-        <div class="emblem">${ICONS.brand}</div>
+        <div class="emblem app-icon">${BRAND_ICON}</div>
         <h1>${preview.title}</h1>
         <p class="prose">${preview.description}</p>
       </header>

@@ -1,6 +1,6 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { sha256 } from '../lib/hash';
-import { COVER, ICONS } from './drawings';
+import { BRAND_ICON, COVER } from './drawings';
 import { STYLES } from './styles';
 
 /** Our own images and one style sheet. No script can run, whatever a page holds. */
@@ -49,7 +49,7 @@ export function renderPage(preview: Preview, content: SafeHtml): string {
             <div class="content">${content}</div>
           </main>
           <footer>
-            ${ICONS.brand}<span>Shared with <strong>Cardhaul</strong></span>
+            ${BRAND_ICON}<span>Shared with <strong>Cardhaul</strong></span>
           </footer>
         </body>
       </html>`,

@@ -16,7 +16,7 @@ export const STYLES = `
 body {
   display: flex; flex-direction: column; min-height: 100dvh;
   background: var(--background); color: var(--text); overflow-wrap: anywhere;
-  font: 1rem/1.5 Inter, system-ui, -apple-system, Roboto, sans-serif;
+  font: 1rem/1.5 Inter, -apple-system, BlinkMacSystemFont, Roboto, 'Segoe UI', Arial, sans-serif;
   -webkit-text-size-adjust: 100%;
 }
 a { color: inherit; text-decoration: none; -webkit-tap-highlight-color: transparent; }
@@ -36,9 +36,10 @@ main { flex: 1; width: 100%; background: var(--background); }
   position: relative; display: grid; place-items: center;
   width: 96px; height: 96px; margin: -48px 0 16px -4px;
   border: 4px solid var(--background); border-radius: 24px;
-  background: var(--tint) padding-box; color: var(--accent); font-size: 32px; font-weight: 700;
+  background: var(--tint); color: var(--accent); font-size: 32px; font-weight: 700;
 }
 .emblem svg { width: 40px; height: 40px; }
+.app-icon svg { width: 100%; height: 100%; }
 .portrait { width: 144px; height: 144px; margin-top: -88px; border-radius: 50%; font-size: 48px; }
 .logo {
   width: auto; min-width: 96px; max-width: 232px; padding: 12px; object-fit: contain;
@@ -60,14 +61,14 @@ main { flex: 1; width: 100%; background: var(--background); }
 .row-text { display: grid; flex: 1; font-weight: 500; line-height: 1.35; }
 .row-text small { color: var(--muted); font-size: .875rem; font-weight: 400; }
 
-nav { display: flex; flex-wrap: wrap; gap: 8px; }
+nav { display: flex; flex-wrap: wrap; margin-top: -12px; padding: 0 4px; border-radius: 16px; background: var(--tint); }
 nav a {
-  display: flex; align-items: center; min-height: 44px; padding: 0 16px; border-radius: 22px;
-  background: var(--tint); color: var(--accent); font-size: .875rem; font-weight: 600;
+  flex: auto; padding: 13px 0; color: var(--accent); font-size: .875rem; font-weight: 600; text-align: center;
 }
 section { display: grid; gap: 12px; padding-top: 8px; scroll-margin-top: 8px; }
 .items { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 280px), 1fr)); gap: 16px; }
 .items li { overflow: hidden; border: 1px solid var(--line); border-radius: 20px; background: var(--surface); }
+.items li:not(:has(img)) { grid-column: 1 / -1; }
 .items img { width: 100%; height: auto; }
 .items div { padding: 16px; }
 
@@ -80,8 +81,13 @@ footer {
   display: flex; align-items: center; justify-content: center; gap: 8px; padding: 0 24px 32px;
   color: var(--muted); font-size: .875rem;
 }
-footer svg, footer strong { color: var(--accent); }
+footer svg { width: 24px; }
+footer strong { color: var(--accent); }
 
+@media (max-width: 359px) {
+  .content { padding-inline: 16px; }
+  nav a { font-size: .8125rem; }
+}
 @media (min-width: 560px) {
   body { align-items: center; gap: 24px; padding: 48px 24px 0; background: var(--backdrop); }
   main {

@@ -1,0 +1,6 @@
+import type { ProProductId } from '@cardhaul/domain';
+
+export const PRODUCT_WORDS: Record<ProProductId, { title: string; period: string }> = {
+  cardhaul_pro_monthly: { title: 'Monthly', period: 'a month' },
+  cardhaul_pro_yearly: { title: 'Yearly', period: 'a year' },
+};

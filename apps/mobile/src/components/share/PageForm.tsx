@@ -1,0 +1,47 @@
+import type { SharedPage } from '@cardhaul/domain';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import type { usePageEditor } from '../../hooks/usePageEditor';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { Button } from '../Button';
+import { FormScreen } from '../FormScreen';
+import { Notice } from '../Notice';
+import { ClashNotice } from './ClashNotice';
+import { PublishingFields } from './PublishingFields';
+
+type Props<Typed extends { slug: string }, Fields extends Typed> = {
+  title: string;
+  page: SharedPage;
+  editor: ReturnType<typeof usePageEditor<Typed, Fields>>;
+  children: ReactNode;
+};
+
+/** What the card and booth editors have around their own fields. */
+export function PageForm<Typed extends { slug: string }, Fields extends Typed>({
+  title,
+  page,
+  editor: { form, save, clashes, takeTheirs },
+  children,
+}: Props<Typed, Fields>) {
+  const { isOffline } = useSyncStatus();
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={title}
+        footer={<Button label="Save" busy={save.pending} onPress={save.run} />}
+      >
+        {isOffline && (
+          <Notice
+            icon="cloud-offline-outline"
+            message="You're offline. Saving this needs a connection."
+          />
+        )}
+        {clashes.map((clash) => (
+          <ClashNotice key={clash.field} clash={clash} onTakeTheirs={() => takeTheirs(clash)} />
+        ))}
+        {children}
+        <PublishingFields page={page} />
+      </FormScreen>
+    </FormProvider>
+  );
+}
