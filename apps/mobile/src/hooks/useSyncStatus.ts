@@ -1,0 +1,3 @@
+import { useWorkspaceValue } from './useWorkspace';
+
+export const useSyncStatus = () => useWorkspaceValue((workspace) => workspace.status());

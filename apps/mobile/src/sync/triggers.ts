@@ -1,0 +1,45 @@
+import { Socket } from './socket';
+import type { SyncServices } from './syncServices';
+
+const POLL_MS = 15_000;
+
+type Actions = {
+  /** Without names, pulls everything. */
+  pull: (names?: string[]) => Promise<void>;
+  /** Sends the outbox and the scans without waiting out their backoff. */
+  send: () => Promise<unknown>;
+  isOffline: () => boolean;
+};
+
+/** Decides when to sync. Returns the way to stop. */
+export function startTriggers(services: SyncServices, token: string, actions: Actions) {
+  const { pull, send, isOffline } = actions;
+  const catchUp = () => void Promise.all([send(), pull()]);
+
+  const socket = new Socket(`${services.apiUrl}/hub`, token, {
+    onChanged: (names) => void pull(names),
+    onConnected: catchUp,
+    // The server closes a removed member's socket, and a pull finds that out.
+    onLost: () => void pull(),
+  });
+
+  const poll = setInterval(() => {
+    if (!socket.isConnected || isOffline()) void pull();
+  }, POLL_MS);
+
+  function resume() {
+    socket.connect();
+    catchUp();
+  }
+  const subscriptions = [
+    services.network.onReconnect(resume),
+    services.appState.onForeground(resume),
+  ];
+  resume();
+
+  return () => {
+    clearInterval(poll);
+    socket.close();
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
+}
