@@ -1,7 +1,7 @@
+import { initialsOf } from '@cardhaul/domain';
 import { Image, type ImageSource } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../hooks/useTheme';
-import { initialsOf } from '../lib/initials';
 import { radius, type Theme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';

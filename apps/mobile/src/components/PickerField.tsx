@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { spacing } from '../theme';
@@ -16,11 +17,22 @@ type Props = FieldProps & {
   /** Given for a field that may be left empty. */
   onClear?: () => void;
   disabled?: boolean;
+  /** Drawn in place of the value's words. */
+  children?: ReactNode;
 };
 
 /** A field that opens a sheet or a dialog. */
 export function PickerField(props: Props) {
-  const { value, placeholder = 'Choose', icon, onPress, onClear, disabled, ...field } = props;
+  const {
+    value,
+    placeholder = 'Choose',
+    icon,
+    onPress,
+    onClear,
+    disabled,
+    children,
+    ...field
+  } = props;
   const theme = useTheme();
   const clear = value ? onClear : undefined;
   return (
@@ -37,9 +49,11 @@ export function PickerField(props: Props) {
           style={styles.opener}
         >
           {icon && <Icon name={icon} />}
-          <Text colour={value ? 'text' : 'placeholder'} numberOfLines={2} style={styles.value}>
-            {value || placeholder}
-          </Text>
+          {children || (
+            <Text colour={value ? 'text' : 'placeholder'} numberOfLines={2} style={styles.value}>
+              {value || placeholder}
+            </Text>
+          )}
           {!clear && <Icon name="chevron-down" size={18} />}
         </Touchable>
         {clear && (

@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { App } from '../App';
+import { createPhoneServices } from '../src/device/phoneServices';
+import type { Services } from '../src/device/services';
+import { createBrowserStandIns } from './browser/standIns';
+import { createFakeBilling } from './fakeBilling';
+
+const isBrowser = Platform.OS === 'web';
+
+// The development API runs on the same machine as Metro.
+const metro = isBrowser ? location.host : (Constants.expoConfig?.hostUri ?? 'localhost');
+const apiUrl = `http://${new URL(`http://${metro}`).hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
+
+const services: Services = {
+  ...createPhoneServices(apiUrl),
+  ...(isBrowser && createBrowserStandIns()),
+  billing: createFakeBilling(),
+};
+
+registerRootComponent(() => <App services={services} />);
