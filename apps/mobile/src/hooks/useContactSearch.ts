@@ -1,8 +1,10 @@
+import type { Contact } from '@cardhaul/domain';
 import { useEffect, useMemo, useState } from 'react';
 import { NO_FILTER, filterContacts, type ContactFilter } from '../lib/search/contactFilter';
 import { ContactIndex } from '../lib/search/ContactIndex';
 import { createContactSorter, type ContactOrder } from '../lib/search/contactOrder';
 import { createSearch } from '../lib/search/contactSearch';
+import { matchHint } from '../lib/search/matchHint';
 import { useRecords } from './useRecords';
 
 type Options = { filter?: ContactFilter; order?: ContactOrder };
@@ -24,7 +26,13 @@ export function useContactSearch(
     [progress, listed, tags],
   );
   const contacts = useMemo(() => (query.trim() ? search(query) : listed), [search, listed, query]);
-  return { contacts, isIndexing: !progress.isComplete };
+
+  function hintFor(contact: Contact) {
+    const tagNames = tags.filter(({ id }) => contact.tag_ids.includes(id)).map(({ name }) => name);
+    return matchHint(contact, [...tagNames, ...progress.index.noteTextsOf(contact)], query);
+  }
+
+  return { contacts, hintFor, isIndexing: !progress.isComplete };
 }
 
 /** Indexes between frames, so that neither the list nor the keyboard waits for it. */

@@ -70,4 +70,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  words: { flex: 1 },
 });

@@ -7,7 +7,7 @@ type Entry = {
   heading: string;
   details: string;
   phones: string;
-  notes: Map<string, string>;
+  notes: Map<Note, string>;
   text: string;
 };
 type Records = { contacts: readonly Contact[]; notes: readonly Note[] };
@@ -36,8 +36,8 @@ export class ContactIndex {
     const notes = listChanges(this.known.notes, records.notes);
     this.known = records;
     this.queue(contacts.added, (contact) => this.addContact(contact));
-    this.queue(notes.removed, (note) => this.setNoteText(note, ''));
-    this.queue(notes.added, (note) => this.setNoteText(note, note.text ?? ''));
+    this.queue(notes.removed, (note) => this.removeNote(note));
+    this.queue(notes.added, (note) => this.addNote(note));
   }
 
   step(): void {
@@ -55,6 +55,10 @@ export class ContactIndex {
     return found;
   }
 
+  noteTextsOf(contact: Contact): string[] {
+    return [...this.entryOf(contact.id).notes.keys()].flatMap((note) => note.text ?? []);
+  }
+
   private queue<Item>(items: Item[], index: (item: Item) => void): void {
     for (let start = 0; start < items.length; start += RECORDS_PER_STEP) {
       this.steps.push(() => items.slice(start, start + RECORDS_PER_STEP).forEach(index));
@@ -69,9 +73,15 @@ export class ContactIndex {
     entry.text = wholeText(entry);
   }
 
-  private setNoteText(note: Note, text: string): void {
+  private removeNote(note: Note): void {
     const entry = this.entryOf(note.contact_id);
-    entry.notes.set(note.id, searchable(text));
+    entry.notes.delete(note);
+    entry.text = wholeText(entry);
+  }
+
+  private addNote(note: Note): void {
+    const entry = this.entryOf(note.contact_id);
+    entry.notes.set(note, searchable(note.text ?? ''));
     entry.text = wholeText(entry);
   }
 

@@ -1,4 +1,5 @@
 import { contactLabel, foldText, type Contact } from '@cardhaul/domain';
+import { formatNearbyDay } from '../dates';
 import { listChanges } from './listChanges';
 
 export type ContactOrder = 'recent' | 'name';
@@ -17,6 +18,14 @@ const ORDERS: Record<ContactOrder, { keyOf: (contact: Contact) => string; compar
     compare: (a, b) => (a.key < b.key ? -1 : 1),
   },
 };
+
+/** The heading that a contact is listed under: its day, or its first letter. */
+export function sectionOf(contact: Contact, order: ContactOrder, now: Date): string {
+  if (order === 'recent') return formatNearbyDay(contact.created_at, now);
+  const letter = foldText(contactLabel(contact)).charAt(0);
+  const hasCapital = letter.toUpperCase() !== letter;
+  return hasCapital ? letter.toUpperCase() : '#';
+}
 
 /** A sorter that remembers its last list, and sorts only the contacts that have changed since. */
 export function createContactSorter(order: ContactOrder) {
