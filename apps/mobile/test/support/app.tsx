@@ -1,0 +1,35 @@
+import {
+  cleanupAsync,
+  configure,
+  renderAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { App } from '../../App';
+import { createPhone } from './phone';
+
+// Generous, for a loaded machine. A passing test never waits this long.
+configure({ asyncUtilTimeout: Number(process.env.TEST_WAIT_MS ?? 45_000) });
+afterEach(cleanupAsync);
+
+/** Starts the whole app on a phone, closing any that is running: one phone is in hand at a time. */
+export async function launchApp(phone = createPhone()) {
+  await cleanupAsync();
+  await renderAsync(<App services={phone} />);
+  return phone;
+}
+
+/** A phone that `person` is signed in on. Launching it again is a restart. */
+export function phoneOf(person) {
+  const phone = createPhone();
+  phone.secrets.values.set('session-token', person.token);
+  return phone;
+}
+
+/** Starts the app as someone in a team, and waits for the tabs and the team's records. */
+export async function openApp(person, phone = phoneOf(person)) {
+  await launchApp(phone);
+  await screen.findAllByText('Contacts');
+  await waitFor(() => expect(screen.queryByText(/^Loading/)).not.toBeOnTheScreen());
+  return phone;
+}
