@@ -11,6 +11,7 @@ type Props<Value> = FieldProps & {
   onClear?: () => void;
   placeholder?: string;
   icon?: IconName;
+  disabled?: boolean;
 };
 
 /** A field with its own sheet of options. */

@@ -1,6 +1,7 @@
 import { isOverdue, type Task } from '@cardhaul/domain';
 
-export type TaskView = 'mine' | 'all' | 'overdue';
+export const TASK_VIEWS = ['mine', 'all', 'overdue'] as const;
+export type TaskView = (typeof TASK_VIEWS)[number];
 
 // Stored times sort as plain text, which is far quicker on a phone than `localeCompare`.
 const compareTimes = (first: string, second: string) =>

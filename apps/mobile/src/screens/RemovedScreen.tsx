@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../components/Button';
 import { EntryScreen } from '../components/entry/EntryScreen';
-import { SignOutButton } from '../components/entry/SignOutButton';
+import { AccountLinks } from '../components/entry/AccountLinks';
 import { TeamChoiceScreen } from './TeamChoiceScreen';
 
 export function RemovedScreen() {
@@ -13,7 +13,7 @@ export function RemovedScreen() {
       message="Its contacts, notes and tasks have been taken off this phone. If that's a surprise, ask the team's owner."
     >
       <Button label="Create or join a team" onPress={() => setIsChoosingTeam(true)} />
-      <SignOutButton />
+      <AccountLinks />
     </EntryScreen>
   );
 }

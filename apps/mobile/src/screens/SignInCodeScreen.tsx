@@ -2,15 +2,16 @@ import { LIMITS, codeCheckSchema } from '@cardhaul/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
+import { EntryLinks } from '../components/entry/EntryLinks';
 import { EntryScreen } from '../components/entry/EntryScreen';
 import { FormTextField } from '../components/FormTextField';
 import { useAction } from '../hooks/useAction';
 import { useSession } from '../hooks/useSession';
 import { useSubmit } from '../hooks/useSubmit';
 import type { SignInProps } from '../navigation/signInRoutes';
-import { fonts, spacing, textStyles } from '../theme';
+import { fonts, textStyles } from '../theme';
 
 export function SignInCodeScreen({ navigation, route }: SignInProps<'SignInCode'>) {
   const { email } = route.params;
@@ -49,10 +50,15 @@ export function SignInCodeScreen({ navigation, route }: SignInProps<'SignInCode'
         onChangeText={signInOnceComplete}
       />
       <Button label="Sign in" busy={signIn.pending} onPress={signIn.run} />
-      <View style={styles.otherWays}>
-        <Button variant="plain" label="Resend code" busy={resend.pending} onPress={resend.run} />
+      <EntryLinks>
+        <Button
+          variant="plain"
+          label="Resend code"
+          disabled={resend.pending}
+          onPress={resend.run}
+        />
         <Button variant="plain" label="Change email" onPress={() => navigation.goBack()} />
-      </View>
+      </EntryLinks>
     </EntryScreen>
   );
 }
@@ -63,11 +69,5 @@ const styles = StyleSheet.create({
     fontSize: textStyles.title.fontSize,
     letterSpacing: 6,
     textAlign: 'center',
-  },
-  otherWays: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    margin: -spacing.sm,
   },
 });

@@ -1,6 +1,6 @@
 import { Button } from '../components/Button';
 import { EntryScreen } from '../components/entry/EntryScreen';
-import { SignOutButton } from '../components/entry/SignOutButton';
+import { AccountLinks } from '../components/entry/AccountLinks';
 import { FormTextField } from '../components/FormTextField';
 import { Segments } from '../components/Segments';
 import { useTeamChoiceForm } from '../hooks/useTeamChoiceForm';
@@ -60,7 +60,7 @@ export function TeamChoiceScreen({ inviteCode }: Props) {
         busy={submit.pending}
         onPress={submit.run}
       />
-      <SignOutButton />
+      <AccountLinks />
     </EntryScreen>
   );
 }

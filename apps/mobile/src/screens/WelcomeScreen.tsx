@@ -21,7 +21,7 @@ export function WelcomeScreen({ navigation, isInvited }: Props) {
   return (
     <EntryScreen
       title={isInvited ? 'Sign in to join your team' : 'Sign in or get started'}
-      message="We'll email you a code. No password needed."
+      message="We'll email you a one-time code."
     >
       <FormTextField
         control={form.control}
