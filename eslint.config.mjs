@@ -33,6 +33,11 @@ export default defineConfig(
     },
     rules: {
       'no-console': 'error',
+      // React Navigation is told the app's routes through an interface that only extends them.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',

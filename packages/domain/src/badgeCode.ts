@@ -4,10 +4,11 @@ import { bizcardDetails, mecardDetails } from './codes/compactDetails';
 import { vcardDetails } from './codes/vcardDetails';
 import { LIMITS } from './limits';
 import { uniqueBy } from './lists';
+import { isSameNumber } from './matching/numbers';
 import { normalisePhone, type Phone } from './phones';
 import { contactFieldsSchema } from './records/contact';
 import { emailSchema, phoneNumberSchema, websiteSchema } from './records/inputs';
-import type { ReadFields, ReadPhone, ReadValue } from './records/reading';
+import { isDoubtful, type ReadFields, type ReadPhone, type ReadValue } from './records/reading';
 import { shortWebsite } from './websites';
 
 export type BadgeCode =
@@ -87,6 +88,13 @@ export function parseBadgeCode(code: string, region?: string | null): BadgeCode 
   return website ? { kind: 'website', website } : { kind: 'text', text: asNote(text) };
 }
 
+/** A code with only a mobile number says nothing against a printed fax. */
+const isOutranked = (printed: ReadPhone, coded: ReadPhone[]) =>
+  coded.some(
+    ({ label, value }) =>
+      label === printed.label || isDoubtful(printed) || isSameNumber(value, printed.value),
+  );
+
 /** The print's fields with the code's on top: a code outranks the print for the fields it holds. */
 export function withBadgeCode(
   printed: ReadFields,
@@ -110,7 +118,10 @@ export function withBadgeCode(
     ...(coded.first_name || coded.last_name ? printedWithoutName : printed),
     ...coded,
     emails: coded.emails.length > 0 ? coded.emails : printed.emails,
-    phones: coded.phones.length > 0 ? coded.phones : printed.phones,
+    phones: asList([
+      ...coded.phones,
+      ...printed.phones.filter((phone) => !isOutranked(phone, coded.phones)),
+    ]),
     websites: coded.websites.length > 0 ? coded.websites : printed.websites,
   };
 }

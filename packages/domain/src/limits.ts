@@ -14,6 +14,7 @@ export const LIMITS = {
   address: 500,
   valuesPerList: 30,
   tagsPerContact: 50,
+  lookAlikes: 500,
   customValuesPerContact: 100,
   customValue: 500,
   tagName: 40,

@@ -144,6 +144,18 @@ describe('a code beside the print', () => {
     assert.equal(withBadgeCode(printed, 'MECARD:N:Lee,Ann;;').company.value, 'Acme');
   });
 
+  it('leaves the print a kind of phone that it lacks', () => {
+    const phones = [
+      { label: 'mobile', ...read('+447400000000') },
+      { label: 'fax', ...read('+442079460001') },
+    ];
+    const fields = withBadgeCode({ ...printed, phones }, 'BIZCARD:N:Ann;M:+447400123456;;');
+    assert.deepEqual(
+      fields.phones.map(({ value }) => value),
+      ['+447400123456', '+442079460001'],
+    );
+  });
+
   it('adds its web address to the printed one', () => {
     assert.deepEqual(
       withBadgeCode(printed, 'https://expo.test/17').websites.map(({ value }) => value),

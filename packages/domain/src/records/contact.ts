@@ -124,7 +124,7 @@ export function hasIdentity(fields: Partial<ContactFields>): boolean {
   return Boolean(first_name || last_name || company || emails?.length || phones?.length);
 }
 
-const distinctFromSchema = listOf(idSchema, 'look-alikes', 500);
+const distinctFromSchema = listOf(idSchema, 'look-alikes', LIMITS.lookAlikes);
 
 /** `POST /contacts`. Fields left out are empty; `created_at` is the time of capture. */
 export const newContactSchema = contactFieldsSchema
