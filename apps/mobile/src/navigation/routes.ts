@@ -4,7 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Contacts: undefined;
-  Scan: undefined;
+  /** `backOf` names the scan whose back the next photo shows. */
+  Scan: { backOf?: string } | undefined;
   Tasks: undefined;
   Share: undefined;
   Team: undefined;

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Shutter, ViewfinderProps } from '../../device/camera';
+import type { Capture } from '../../hooks/useCapture';
+import { useCodeInView } from '../../hooks/useCodeInView';
+import { useServices } from '../../hooks/useServices';
+import { useStyles } from '../../hooks/useTheme';
+import { sizes, spacing, type Theme } from '../../theme';
+import { Pill } from '../Pill';
+import { CaptureFiling } from './CaptureFiling';
+import { CaptureModes } from './CaptureModes';
+import { CardOutline } from './CardOutline';
+import { LastScanActions } from './LastScanActions';
+import { ShutterBar } from './ShutterBar';
+
+type Props = Pick<ViewfinderProps, 'facing' | 'flash' | 'onFail'> & { capture: Capture };
+
+function hintFor({ awaitsBack, mode }: Capture, code: string | null): string {
+  if (awaitsBack) return 'Now turn the card over';
+  if (code) return 'QR code found. Take the photo.';
+  return mode === 'batch' ? 'Each photo goes on the pile' : 'Fit the card or badge in the frame';
+}
+
+export function CameraStage({ capture, ...viewfinder }: Props) {
+  const styles = useStyles(stylesFor);
+  const navigation = useNavigation();
+  const { camera } = useServices();
+  const shutter = useRef<Shutter>(null);
+  const [ready, setReady] = useState(false);
+  const { code, see, forget } = useCodeInView();
+  const { lastScan } = capture;
+
+  function takePhoto() {
+    if (shutter.current) capture.takePhoto(shutter.current, code);
+    forget();
+  }
+
+  return (
+    <View style={styles.stage}>
+      <camera.Viewfinder
+        {...viewfinder}
+        ref={shutter}
+        onReady={() => setReady(true)}
+        onCode={see}
+      />
+      <CaptureFiling capture={capture} />
+      <CardOutline hint={hintFor(capture, code)} highlighted={code !== null} />
+      <View style={styles.choices}>
+        {capture.awaitsBack ? (
+          <Pill label="Skip the back" onPress={capture.skipBack} />
+        ) : (
+          <>
+            {lastScan && (
+              <LastScanActions
+                key={lastScan.id}
+                scan={lastScan}
+                onAddBack={() => capture.askForBack(lastScan.id)}
+              />
+            )}
+            <CaptureModes value={capture.mode} onChange={capture.setMode} />
+          </>
+        )}
+      </View>
+      <ShutterBar
+        ready={ready}
+        onShutter={takePhoto}
+        onImport={capture.importPhotos}
+        onOpenPile={() => navigation.navigate('Pile')}
+      />
+    </View>
+  );
+}
+
+const stylesFor = ({ colours }: Theme) =>
+  StyleSheet.create({
+    stage: { flex: 1, overflow: 'hidden', backgroundColor: colours.black },
+    // Room for both rows, so that the outline stays put between one card and the next.
+    choices: {
+      minHeight: 2 * sizes.target,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      marginBottom: spacing.xs,
+    },
+  });

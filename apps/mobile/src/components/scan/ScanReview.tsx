@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useScanReview, type ReviewExits } from '../../hooks/useScanReview';
+import type { ScanJob } from '../../sync/scans/scanJob';
+import { Button } from '../Button';
+import { ContactFormFields } from '../contactForm/ContactFormFields';
+import { MatchCards } from '../contactForm/MatchCards';
+import { SaveButtons } from '../contactForm/SaveButtons';
+import { FormScreen } from '../FormScreen';
+import { TagsField } from '../pickers/TagsField';
+import { ScanNotes } from './ScanNotes';
+import { ScanPhotos } from './ScanPhotos';
+import { ScanProgress } from './ScanProgress';
+
+type Props = ReviewExits & { scan: ScanJob; saveLabel: string; onAddBack: () => void };
+
+export function ScanReview({ scan, saveLabel, onAddBack, ...exits }: Props) {
+  const navigation = useNavigation();
+  const { form, reading, save, discard, retry, setTags } = useScanReview(scan, exits);
+  const [isManual, setManual] = useState(false);
+  const showsForm = isManual || reading !== undefined;
+
+  const unreadFooter = (
+    <>
+      {scan.state === 'failed' ? (
+        <Button label="Retry" icon="refresh" onPress={retry.run} />
+      ) : (
+        <Button label="Review later" onPress={() => navigation.goBack()} />
+      )}
+      <Button variant="plain" label="Enter manually" onPress={() => setManual(true)} />
+    </>
+  );
+
+  return (
+    <FormScreen
+      title="Review"
+      actions={[{ label: 'Discard scan', icon: 'trash-outline', onPress: discard.run }]}
+      footer={
+        showsForm ? (
+          <SaveButtons form={form} label={saveLabel} busy={save.pending} onSave={save.run} />
+        ) : (
+          unreadFooter
+        )
+      }
+    >
+      <ScanPhotos scan={scan} onAddBack={onAddBack} />
+      {showsForm ? (
+        <>
+          <MatchCards form={form} onSave={save.run} />
+          <ContactFormFields control={form.control} reading={reading} />
+        </>
+      ) : (
+        <ScanProgress scan={scan} />
+      )}
+      <TagsField value={scan.tag_ids} onChange={setTags.run} />
+      <ScanNotes scan={scan} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import { ScanReview } from '../components/scan/ScanReview';
+import { Screen } from '../components/Screen';
+import { useScan } from '../hooks/useScan';
+import { useScans } from '../hooks/useScans';
+import { nextToReview } from '../lib/pile';
+import type { ScreenProps } from '../navigation/routes';
+
+export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>) {
+  const { scanId, fromPile } = route.params;
+  const scan = useScan(scanId);
+  const pile = useScans();
+  // Only for the moment between saving or discarding the scan and moving on.
+  if (!scan) return <Screen title="Review">{null}</Screen>;
+
+  const next = fromPile ? nextToReview(pile, scan) : undefined;
+  const moveOn = () => (next ? navigation.setParams({ scanId: next.id }) : navigation.goBack());
+  return (
+    <ScanReview
+      key={scanId}
+      scan={scan}
+      saveLabel={next ? 'Save and next' : 'Save contact'}
+      onSaved={(contactId) =>
+        fromPile ? moveOn() : navigation.replace('ContactDetail', { contactId })
+      }
+      onDiscarded={moveOn}
+      onAddBack={() => navigation.popTo('Tabs', { screen: 'Scan', params: { backOf: scanId } })}
+    />
+  );
+}
