@@ -27,12 +27,13 @@ export async function pullPage<Item extends { id: string }>(
   since: unknown,
 ): Promise<Page<Item>> {
   const after = parseCursor(since);
-  const { rows } = await db.query<Item & { cursor_revision?: number }>(
-    `SELECT ${columns}, revision AS cursor_revision FROM ${table}
+  const { rows } = await db.query<Item & { cursor_revision?: number }>({
+    name: `pull ${table}`,
+    text: `SELECT ${columns}, revision AS cursor_revision FROM ${table}
      WHERE team_id = $1 AND (revision, id) > ($2, $3)
-     ORDER BY revision, id LIMIT $4`,
-    [teamId, after.revision, after.id, PAGE_SIZE + 1],
-  );
+     ORDER BY revision, id LIMIT ${PAGE_SIZE + 1}`,
+    values: [teamId, after.revision, after.id],
+  });
   const items = rows.slice(0, PAGE_SIZE);
   const last = items.at(-1);
   const cursor = last ? `${last.cursor_revision}.${last.id}` : after.cursor;

@@ -23,15 +23,17 @@ export async function findSession(
   tokenHash: Buffer,
   usedAfter: Date,
 ): Promise<Session | undefined> {
-  const { rows } = await db.query<Session>(
-    `SELECT token_hash AS "tokenHash", user_id AS "userId", last_used_at AS "lastUsedAt",
+  const { rows } = await db.query<Session>({
+    // A named statement is planned once a connection, rather than on every request.
+    name: 'find session',
+    text: `SELECT token_hash AS "tokenHash", user_id AS "userId", last_used_at AS "lastUsedAt",
        (SELECT json_build_object('teamId', team_id, 'role', role) FROM memberships
         WHERE user_id = sessions.user_id AND status = 'active') AS membership,
        EXISTS (SELECT FROM removals WHERE user_id = sessions.user_id)
          OR EXISTS (SELECT FROM memberships WHERE user_id = sessions.user_id) AS "hasHadTeam"
      FROM sessions WHERE token_hash = $1 AND last_used_at > $2`,
-    [tokenHash, usedAfter],
-  );
+    values: [tokenHash, usedAfter],
+  });
   return rows[0];
 }
 

@@ -2,10 +2,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
-import { HttpTransportType, HubConnectionBuilder, LogLevel } from '@microsoft/signalr';
 import { startApiProcess } from '../support/apiProcess';
 import { createClient } from '../support/client';
 import { eventually } from '../support/eventually';
+import { createHubClient } from '../support/hubClient';
 import { assertRefused } from '../support/refusals';
 import { useTestApi } from '../support/testApi';
 import { startDatabaseProxy } from './databaseProxy';
@@ -29,14 +29,7 @@ describe('with two server processes', () => {
   });
 
   async function connect({ token }) {
-    const connection = new HubConnectionBuilder()
-      .withUrl(`${second.url}/hub`, {
-        accessTokenFactory: () => token,
-        skipNegotiation: true,
-        transport: HttpTransportType.WebSockets,
-      })
-      .configureLogging(LogLevel.None)
-      .build();
+    const connection = createHubClient(second.url, token);
     const phone = { heard: [], isClosed: false };
     connection.on('changed', (names) => void phone.heard.push(names));
     connection.onclose(() => (phone.isClosed = true));
