@@ -1,0 +1,47 @@
+import { canWrite } from '@cardhaul/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useCurrentEvent } from '../../hooks/useCurrentEvent';
+import { useMembership } from '../../hooks/useMembership';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { EventSheet } from '../pickers/EventSheet';
+import { Row } from '../Row';
+import { RowGroup } from '../RowGroup';
+
+export function PhoneRows() {
+  const navigation = useNavigation();
+  const mayScan = canWrite(useMembership().role);
+  const { event, choose } = useCurrentEvent();
+  const [isChoosingEvent, setIsChoosingEvent] = useState(false);
+  const { waitingChanges, waitingScans, notSaved } = useSyncStatus();
+  const unsentCount = waitingChanges + waitingScans + notSaved;
+  return (
+    <>
+      <RowGroup title="This phone">
+        {mayScan && (
+          <Row
+            icon="location-outline"
+            label="Current event"
+            detail={event?.name ?? 'No event'}
+            onPress={() => setIsChoosingEvent(true)}
+          />
+        )}
+        {(mayScan || unsentCount > 0) && (
+          <Row
+            icon={unsentCount > 0 ? 'cloud-upload-outline' : 'cloud-done-outline'}
+            label="Unsent work"
+            value={unsentCount > 0 ? String(unsentCount) : 'None'}
+            onPress={() => navigation.navigate('Unsent')}
+          />
+        )}
+      </RowGroup>
+      <EventSheet
+        title="File new scans under"
+        visible={isChoosingEvent}
+        onClose={() => setIsChoosingEvent(false)}
+        value={event?.id ?? null}
+        onChange={choose}
+      />
+    </>
+  );
+}
