@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldPath } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { hasCode } from '../lib/apiError';
 import { combinePageEdits, type Clash } from '../lib/combinePageEdits';
@@ -31,8 +32,8 @@ export function usePageEditor<Typed extends { slug: string }, Fields extends Typ
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty || clashes.length > 0);
 
-  function combineWith(latest: SharedPage): Fields {
-    const [mine, theirs] = [schema.parse(form.getValues()), schema.parse(latest)];
+  function combine(mine: Fields, latest: SharedPage): Fields {
+    const theirs = schema.parse(latest);
     const { combined, clashes } = combinePageEdits(schema.parse(opened), mine, theirs);
     if (clashes.length === 0) return combined;
 
@@ -44,10 +45,13 @@ export function usePageEditor<Typed extends { slug: string }, Fields extends Typ
     );
   }
 
-  async function submit() {
+  async function submit(mine: Fields) {
+    Keyboard.dismiss();
     await uploads.finish();
+    // The changes may have been discarded while their files went up.
+    if (!navigation.isFocused()) return;
     try {
-      await savePage(opened, combineWith);
+      await savePage(opened, (latest) => combine(mine, latest));
     } catch (error) {
       if (!hasCode(error, 'CONFLICT')) throw error;
       const slug = 'slug' as FieldPath<Typed>;

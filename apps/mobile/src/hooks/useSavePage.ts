@@ -1,4 +1,5 @@
 import type { SharedPage } from '@cardhaul/domain';
+import { z } from 'zod';
 import { hasCode } from '../lib/apiError';
 import { useApi } from './useApi';
 import { useSavedQuery } from './useSavedQuery';
@@ -17,9 +18,10 @@ export function useSavePage(name: PageName) {
     page: SharedPage,
     changesTo: (page: SharedPage) => object,
   ): Promise<void> {
-    const edit = { ...changesTo(page), version: page.version };
+    const json = { ...changesTo(page), version: page.version };
+    const shape = z.object({ id: z.literal(page.id) });
     try {
-      setData(await api.patch<SharedPage>(`/${name}`, edit));
+      setData(await api.request<SharedPage>('PATCH', `/${name}`, { json, shape }));
     } catch (error) {
       if (!hasCode(error, 'STALE_VERSION')) throw error;
       await savePage(error.current as SharedPage, changesTo);

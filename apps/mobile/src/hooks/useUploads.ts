@@ -1,5 +1,6 @@
 import { mediaIdOf, mediaUrl } from '@cardhaul/domain';
 import { useEffect, useRef, useState } from 'react';
+import { z } from 'zod';
 import { hasCode } from '../lib/apiError';
 import { errorMessage } from '../lib/errorMessage';
 import { useApi } from './useApi';
@@ -46,8 +47,10 @@ export function useUploads() {
     const request = { uri, fields: { id: mediaIdOf(url) }, signal: stopper.signal, onProgress };
     onProgress(0);
     try {
-      await api.sendWith('/media', (url, headers) =>
-        documents.upload({ ...request, url, headers }),
+      await api.sendWith(
+        '/media',
+        (url, headers) => documents.upload({ ...request, url, headers }),
+        z.object({ url: z.literal(url) }),
       );
       unsent.current.delete(url);
       show({ uri, state: 'sent' });
@@ -91,7 +94,7 @@ export function useUploads() {
     unsent.current.delete(url);
   }
 
-  /** Resolves once the server has every file, those added meanwhile too. */
+  /** Resolves once the server has every file. One that is waiting is tried again at once. */
   async function finish(): Promise<void> {
     for (const [url, file] of unsent.current) await send(url, file);
   }

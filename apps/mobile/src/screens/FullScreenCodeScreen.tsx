@@ -15,7 +15,7 @@ export function FullScreenCodeScreen({ navigation, route }: ScreenProps<'FullScr
       leading={{ label: 'Close', icon: 'close', onPress: () => navigation.goBack() }}
     >
       <View style={styles.stage}>
-        <Text variant="display" centred numberOfLines={2}>
+        <Text variant="title" centred>
           {title}
         </Text>
         <QrCode value={value} size={size} label={`QR code for ${title}`} />

@@ -46,6 +46,9 @@ function PlanDetails({ plan }: { plan: Plan }) {
         <UsageRow icon="people-outline" label="Members" allowance={plan.members} />
         <UsageRow icon="scan-outline" label="Card reads" allowance={plan.card_reads} />
       </RowGroup>
+      {plan.subscription?.renews && (
+        <Notice message="Whoever bought Pro can change or cancel it under Subscriptions in their store account." />
+      )}
       {canUpgrade && mayBuy && <ProOffer billing={billing} />}
       {canUpgrade && !mayBuy && (
         <Notice message="An owner or admin can upgrade the team to Pro, which has no limits." />

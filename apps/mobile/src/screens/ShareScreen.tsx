@@ -5,6 +5,7 @@ import { ScrollScreen } from '../components/ScrollScreen';
 import { Segments } from '../components/Segments';
 import { MyCard } from '../components/share/MyCard';
 import { TeamBooth } from '../components/share/TeamBooth';
+import { OfflineBanner } from '../components/sync/OfflineBanner';
 import { useMembership } from '../hooks/useMembership';
 import { useRefresh } from '../hooks/useRefresh';
 import { useSavedQuery } from '../hooks/useSavedQuery';
@@ -34,6 +35,7 @@ export function ShareScreen({ navigation }: TabProps<'Share'>) {
   return (
     <ScrollScreen
       title="Share"
+      banner={<OfflineBanner />}
       actions={query.data && mayEdit(role) ? [edit] : []}
       refresh={refresh}
     >

@@ -4,11 +4,10 @@ import { useStyles } from '../../hooks/useTheme';
 import { formatDay } from '../../lib/dates';
 import { radius, spacing, type Theme } from '../../theme';
 import { Text } from '../Text';
-import { PRODUCT_WORDS } from './productWords';
+import { PLAN_TITLES, PRODUCT_WORDS } from './productWords';
 
 type Props = { plan: Plan };
 
-const PLAN_TITLES = { free: 'Free', pro: 'Pro', unlimited: 'Unlimited' };
 const STORE_NAMES = { app_store: 'the App Store', google_play: 'Google Play' };
 
 function describe({ name, subscription }: Plan): string {

@@ -28,13 +28,11 @@ export function BrochuresEditor({ uploads }: Props) {
   const add = useAction("Couldn't add a brochure", async () => {
     const picked = await documents.pickPdfs();
     const fitting = picked.filter((pdf) => pdf.bytes <= LIMITS.brochureBytes);
-    const added = fitting
-      .slice(0, room)
-      .map((pdf) => ({
-        title: titleOf(pdf),
-        pdf_url: uploads.add(pdf.uri),
-        size_bytes: pdf.bytes,
-      }));
+    const added = fitting.slice(0, room).map((pdf) => ({
+      title: titleOf(pdf),
+      pdf_url: uploads.add(pdf.uri),
+      size_bytes: pdf.bytes,
+    }));
     append(added, { shouldFocus: false });
 
     const tooLarge = picked.find((pdf) => !fitting.includes(pdf));

@@ -30,7 +30,7 @@ export function CodePass({ title, subtitle, code, instead }: Props) {
     <View style={styles.pass}>
       <View style={styles.heading}>
         <View style={styles.words}>
-          <Text variant="heading" colour="onPrimary" numberOfLines={2}>
+          <Text variant="heading" colour="onPrimary" numberOfLines={3}>
             {title}
           </Text>
           <Text variant="detail" colour="onPrimary" numberOfLines={1}>

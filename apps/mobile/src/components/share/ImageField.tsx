@@ -1,9 +1,9 @@
-import { LIMITS, formatFileSize } from '@cardhaul/domain';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import type { Uploads } from '../../hooks/useUploads';
+import { pickPhotos } from '../../lib/pickPhotos';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -26,7 +26,7 @@ export function ImageField<Values extends FieldValues, Output>({
   place,
   uploads,
 }: Props<Values, Output>) {
-  const { photos } = useServices();
+  const { photos, dialogs } = useServices();
   const { field } = useController({ control, name });
   const url: string | null = field.value;
   const upload = url ? uploads.byUrl[url] : undefined;
@@ -37,11 +37,8 @@ export function ImageField<Values extends FieldValues, Output>({
   }
 
   const choose = useAction(`Couldn't add the ${noun}`, async () => {
-    const [photo] = await photos.pick({ limit: 1 });
+    const [photo] = await pickPhotos({ photos, dialogs }, 1);
     if (!photo) return;
-    if (photo.bytes > LIMITS.imageBytes) {
-      throw new Error(`An image can be up to ${formatFileSize(LIMITS.imageBytes)}.`);
-    }
     // Resizing makes a JPEG, in which a logo's transparent background would turn black.
     const mayBeTransparent = /\.(png|webp)$/i.test(photo.uri);
     replaceWith(uploads.add(mayBeTransparent ? photo.uri : await photos.resize(photo)));

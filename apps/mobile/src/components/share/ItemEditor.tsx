@@ -2,6 +2,7 @@ import type { BoothFields } from '@cardhaul/domain';
 import { useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useServices';
 import type { Uploads } from '../../hooks/useUploads';
 import { spacing } from '../../theme';
 import { FormTextField } from '../FormTextField';
@@ -24,6 +25,7 @@ type Props = {
 /** One item of the booth: a row that opens into its fields. */
 export function ItemEditor({ index, noun, uploads, onMoveUp, onMoveDown, onRemove }: Props) {
   const name = `sections.${index}` as const;
+  const { dialogs } = useServices();
   const { control } = useFormContext<BoothFields>();
   const { errors } = useFormState({ control, name });
   const [title, imageUrl] = useWatch({ control, name: [`${name}.title`, `${name}.image_url`] });
@@ -33,7 +35,9 @@ export function ItemEditor({ index, noun, uploads, onMoveUp, onMoveDown, onRemov
   const hasProblem = Boolean(errors.sections?.[index]) || upload?.state === 'refused';
   if (hasProblem && !isOpen) setIsOpen(true);
 
-  function remove() {
+  async function remove() {
+    const question = { title: `Remove “${title}”?`, confirmLabel: 'Remove', destructive: true };
+    if (title && !(await dialogs.confirm(question))) return;
     uploads.cancel(imageUrl);
     onRemove();
   }
@@ -74,7 +78,7 @@ export function ItemEditor({ index, noun, uploads, onMoveUp, onMoveDown, onRemov
               icon="trash-outline"
               colour="danger"
               label={`Remove ${noun}`}
-              onPress={remove}
+              onPress={() => void remove()}
               style={styles.remove}
             />
           </View>

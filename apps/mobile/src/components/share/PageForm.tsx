@@ -1,8 +1,10 @@
 import type { SharedPage } from '@cardhaul/domain';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import type { usePageEditor } from '../../hooks/usePageEditor';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { FormScreen } from '../FormScreen';
 import { Notice } from '../Notice';
@@ -39,9 +41,17 @@ export function PageForm<Typed extends { slug: string }, Fields extends Typed>({
         {clashes.map((clash) => (
           <ClashNotice key={clash.field} clash={clash} onTakeTheirs={() => takeTheirs(clash)} />
         ))}
-        {children}
-        <PublishingFields page={page} />
+        <View collapsable={false} style={[styles.fields, save.pending && styles.saving]}>
+          {children}
+          <PublishingFields page={page} />
+        </View>
       </FormScreen>
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+  // On a hall's Wi-Fi saving takes a while, and what was typed meanwhile would be lost.
+  saving: { opacity: 0.6, pointerEvents: 'none' },
+});
