@@ -15,22 +15,15 @@ export function useContactSearch(
   { filter = NO_FILTER, order = 'recent' }: Options = {},
 ) {
   const everyone = useRecords('contacts');
-  const tags = useRecords('tags');
   const progress = useIndexProgress();
 
   const sort = useMemo(() => createContactSorter(order), [order]);
   const sorted = useMemo(() => sort(everyone), [sort, everyone]);
   const listed = useMemo(() => filterContacts(sorted, filter), [sorted, filter]);
-  const search = useMemo(
-    () => createSearch(progress.index.lookUp(listed), tags),
-    [progress, listed, tags],
-  );
+  const search = useMemo(() => createSearch(progress.index.lookUp(listed)), [progress, listed]);
   const contacts = useMemo(() => (query.trim() ? search(query) : listed), [search, listed, query]);
-
-  function hintFor(contact: Contact) {
-    const tagNames = tags.filter(({ id }) => contact.tag_ids.includes(id)).map(({ name }) => name);
-    return matchHint(contact, [...tagNames, ...progress.index.noteTextsOf(contact)], query);
-  }
+  const hintFor = (contact: Contact) =>
+    matchHint(contact, progress.index.tagsAndNotesOf(contact), query);
 
   return { contacts, hintFor, isIndexing: !progress.isComplete };
 }
@@ -39,6 +32,7 @@ export function useContactSearch(
 function useIndexProgress() {
   const contacts = useRecords('contacts');
   const notes = useRecords('notes');
+  const tags = useRecords('tags');
   const [progress, setProgress] = useState(() => ({
     index: new ContactIndex(),
     isComplete: false,
@@ -46,14 +40,14 @@ function useIndexProgress() {
   const { index } = progress;
 
   useEffect(() => {
-    index.update({ contacts, notes });
+    index.update({ contacts, notes, tags });
     let timer = setTimeout(function work() {
       index.step();
       if (index.isComplete) setProgress({ index, isComplete: true });
       else timer = setTimeout(work);
     });
     return () => clearTimeout(timer);
-  }, [index, contacts, notes]);
+  }, [index, contacts, notes, tags]);
 
   return progress;
 }

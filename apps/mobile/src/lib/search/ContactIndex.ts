@@ -1,5 +1,5 @@
-import type { Contact, Note } from '@cardhaul/domain';
-import { detailsText, headingText, phonesText } from './contactText';
+import type { Contact, Note, Tag } from '@cardhaul/domain';
+import { detailsText, headingText, phonesText, tagNamesOf } from './contactText';
 import { listChanges } from './listChanges';
 import { searchable } from './searchTerms';
 
@@ -10,7 +10,7 @@ type Entry = {
   notes: Map<Note, string>;
   text: string;
 };
-type Records = { contacts: readonly Contact[]; notes: readonly Note[] };
+type Records = { contacts: readonly Contact[]; notes: readonly Note[]; tags: readonly Tag[] };
 
 /** `text` is all of the contact's words: its heading, details and notes. */
 export type IndexedContact = Pick<Entry, 'heading' | 'phones' | 'text'> & { contact: Contact };
@@ -23,7 +23,8 @@ const RECORDS_PER_STEP = 500;
  * only queues the records that changed, and `step` folds them a few at a time.
  */
 export class ContactIndex {
-  private known: Records = { contacts: [], notes: [] };
+  private known: Records = { contacts: [], notes: [], tags: [] };
+  private tagsById = new Map<string, Tag>();
   private entries = new Map<string, Entry>();
   private steps: (() => void)[] = [];
 
@@ -34,8 +35,11 @@ export class ContactIndex {
   update(records: Records): void {
     const contacts = listChanges(this.known.contacts, records.contacts);
     const notes = listChanges(this.known.notes, records.notes);
+    const tags = listChanges(this.known.tags, records.tags);
+    const retagged = carrying([...tags.added, ...tags.removed], this.known.contacts);
     this.known = records;
-    this.queue(contacts.added, (contact) => this.addContact(contact));
+    this.tagsById = new Map(records.tags.map((tag) => [tag.id, tag]));
+    this.queue(retagged.concat(contacts.added), (contact) => this.addContact(contact));
     this.queue(notes.removed, (note) => this.removeNote(note));
     this.queue(notes.added, (note) => this.addNote(note));
   }
@@ -55,8 +59,10 @@ export class ContactIndex {
     return found;
   }
 
-  noteTextsOf(contact: Contact): string[] {
-    return [...this.entryOf(contact.id).notes.keys()].flatMap((note) => note.text ?? []);
+  /** The contact's tag names and notes, as they were written. */
+  tagsAndNotesOf(contact: Contact): string[] {
+    const notes = [...this.entryOf(contact.id).notes.keys()];
+    return [...tagNamesOf(contact, this.tagsById), ...notes.map((note) => note.text ?? '')];
   }
 
   private queue<Item>(items: Item[], index: (item: Item) => void): void {
@@ -68,7 +74,7 @@ export class ContactIndex {
   private addContact(contact: Contact): void {
     const entry = this.entryOf(contact.id);
     entry.heading = headingText(contact);
-    entry.details = detailsText(contact);
+    entry.details = detailsText(contact, this.tagsById);
     entry.phones = phonesText(contact);
     entry.text = wholeText(entry);
   }
@@ -97,3 +103,8 @@ export class ContactIndex {
 
 const wholeText = ({ heading, details, notes }: Entry) =>
   [heading, details, ...notes.values()].join('\n');
+
+function carrying(tags: Tag[], contacts: readonly Contact[]): Contact[] {
+  if (tags.length === 0) return [];
+  return contacts.filter((contact) => tags.some((tag) => contact.tag_ids.includes(tag.id)));
+}

@@ -1,42 +1,46 @@
-import type { Contact, Tag } from '@cardhaul/domain';
+import type { Contact } from '@cardhaul/domain';
 import type { IndexedContact } from './ContactIndex';
-import { parseQuery, searchable, type SearchTerm } from './searchTerms';
+import { parseQuery, type SearchTerm } from './searchTerms';
 
 type Test = (indexed: IndexedContact) => boolean;
+type Result = { terms: SearchTerm[]; found: IndexedContact[] };
 
 /** Finds contacts in the order given, but first those whose name or company matches. */
-export function createSearch(contacts: IndexedContact[], tags: readonly Tag[]) {
-  // While a word is being typed, the words before it need no second pass.
-  const remembered = new Map<string, IndexedContact[]>();
-
-  function matching(terms: SearchTerm[]): IndexedContact[] {
-    const last = terms.at(-1);
-    if (!last) return contacts;
-    const key = JSON.stringify(terms);
-    const found = remembered.get(key) ?? matching(terms.slice(0, -1)).filter(termTest(last, tags));
-    remembered.set(key, found);
-    return found;
-  }
+export function createSearch(contacts: IndexedContact[]) {
+  const everyone: Result = { terms: [], found: contacts };
+  const results = new Map<string, Result>();
 
   return (query: string): Contact[] => {
-    if (query.length <= 1) remembered.clear();
     const terms = parseQuery(query);
-    return namedFirst(matching(terms), terms);
+    // One more letter nearly always narrows a search, so it looks only through the last result.
+    const shorter = results.get(query.slice(0, -1));
+    const start = shorter?.terms.every((term) => isImpliedBy(terms, term)) ? shorter : everyone;
+    const newTerms = terms.filter((term) => !isImpliedBy(start.terms, term));
+    const found = start.found.filter(allOf(newTerms.map(termTest)));
+
+    if (!shorter) results.clear();
+    results.set(query, { terms, found });
+    return namedFirst(found, terms);
   };
 }
 
-function termTest({ words, digits }: SearchTerm, tags: readonly Tag[]): Test {
-  const hasWords = allOf(words.map((word) => wordTest(word, tags)));
+/** Whether every contact that matches `terms` is sure to match `looser` too. */
+function isImpliedBy(terms: SearchTerm[], looser: SearchTerm): boolean {
+  return terms.some(
+    ({ words, digits }) =>
+      looser.words.every((part) => words.some((word) => word.includes(part))) &&
+      (digits === null || (looser.digits !== null && digits.includes(looser.digits))),
+  );
+}
+
+function termTest({ words, digits }: SearchTerm): Test {
+  const hasWords = allOf(words.map(wordTest));
   if (digits === null) return hasWords;
   return (indexed) => indexed.phones.includes(digits) || hasWords(indexed);
 }
 
-// Tags are matched here rather than indexed, so that renaming one re-indexes nothing.
-function wordTest(word: string, tags: readonly Tag[]): Test {
-  const tagIds = tags.filter((tag) => searchable(tag.name).includes(word)).map((tag) => tag.id);
-  if (tagIds.length === 0) return ({ text }) => text.includes(word);
-  const isWanted = (tagId: string) => tagIds.includes(tagId);
-  return ({ text, contact }) => text.includes(word) || contact.tag_ids.some(isWanted);
+function wordTest(word: string): Test {
+  return ({ text }) => text.includes(word);
 }
 
 function namedFirst(found: IndexedContact[], terms: SearchTerm[]): Contact[] {

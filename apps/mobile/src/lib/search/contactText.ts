@@ -1,4 +1,4 @@
-import { phoneDigits, type Contact } from '@cardhaul/domain';
+import { phoneDigits, type Contact, type Tag } from '@cardhaul/domain';
 import { searchable } from './searchTerms';
 
 const UMLAUTS = /[äöü]/gi;
@@ -14,8 +14,11 @@ export function headingText({ first_name, last_name, company }: Contact): string
   return searchable(` ${spellings.join(' ')}`);
 }
 
-export const detailsText = (contact: Contact) =>
-  searchable(`${contact.job_title ?? ''} ${contact.emails.join(' ')}`);
+export const tagNamesOf = (contact: Contact, tags: ReadonlyMap<string, Tag>) =>
+  contact.tag_ids.map((id) => tags.get(id)?.name ?? '');
+
+export const detailsText = (contact: Contact, tags: ReadonlyMap<string, Tag>) =>
+  searchable([contact.job_title, ...contact.emails, ...tagNamesOf(contact, tags)].join(' '));
 
 export const phonesText = (contact: Contact) =>
   contact.phones.map(({ number }) => phoneDigits(number)).join(' ');
