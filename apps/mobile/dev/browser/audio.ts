@@ -6,6 +6,12 @@ const MP4 = 'audio/mp4';
 export const browserAudio: Audio = {
   ...phoneAudio,
 
+  // A browser's player sends no headers, so the dev server takes the token in the address.
+  play({ uri, headers }, listener) {
+    const token = headers?.Authorization?.replace('Bearer ', '');
+    return phoneAudio.play({ uri: token ? `${uri}?access_token=${token}` : uri }, listener);
+  },
+
   async record(listener) {
     const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
     const recorder = new MediaRecorder(stream, { mimeType: MP4 });

@@ -42,20 +42,21 @@ export const cardDetails = (contact: Contact): Detail[] => [
   ...(contact.address ? [{ label: 'Address', text: contact.address }] : []),
 ];
 
-export function customDetails(contact: Contact, fields: readonly CustomField[]): Detail[] {
-  return fields.flatMap((field) => {
-    const value = contact.custom_values.find(({ field_id }) => field_id === field.id)?.value;
-    return value ? { label: field.label, text: formatCustomValue(field, value) } : [];
-  });
+export const customDetails = (contact: Contact, fields: readonly CustomField[]): Detail[] =>
+  fields
+    .map((field) => ({ label: field.label, text: customText(contact, field) }))
+    .filter(({ text }) => text);
+
+/** The contact's value for a custom field as people read it, or nothing. */
+export function customText({ custom_values }: Contact, { id, type }: CustomField): string {
+  const value = custom_values.find(({ field_id }) => field_id === id)?.value ?? '';
+  if (value && type === 'date') return formatDay(value);
+  return type === 'number' ? groupThousands(value) : value;
 }
 
-function formatCustomValue({ type }: CustomField, value: string): string {
-  if (type === 'date') return formatDay(value);
-  // From five digits up, so that a year stays "2027".
-  if (type === 'number')
-    return value.replace(/^-?\d{5,}/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
-  return value;
-}
+// From five digits up, so that a year stays "2027".
+const groupThousands = (number: string) =>
+  number.replace(/^-?\d{5,}/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
 /** The card as lines of text, for pasting into a message. */
 export function contactAsText(contact: Contact): string {

@@ -15,10 +15,12 @@ import { NoteTimeline } from '../components/notes/NoteTimeline';
 import { Notice } from '../components/Notice';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { Segments } from '../components/Segments';
+import { ContactTasks } from '../components/tasks/ContactTasks';
 import { useContactActivity } from '../hooks/useContactActivity';
 import { useMembership } from '../hooks/useMembership';
 import { useRecord } from '../hooks/useRecord';
 import { useSheets } from '../hooks/useSheets';
+import { useToast } from '../hooks/useToast';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>) {
@@ -43,6 +45,7 @@ function ContactPage({ contact, wasMerged }: { contact: Contact; wasMerged: bool
   const mayWrite = canWrite(useMembership().role);
   const { notes, openTasks } = useContactActivity(contact.id);
   const [segment, setSegment] = useState<'details' | 'notes' | 'tasks'>('details');
+  const toast = useToast();
   const sheets = useSheets<'more'>();
 
   const edit: HeaderAction = {
@@ -56,16 +59,17 @@ function ContactPage({ contact, wasMerged }: { contact: Contact; wasMerged: bool
     onPress: () => sheets.open('more'),
   };
 
-  function showNotes() {
+  function showNewNote() {
     setSegment('notes');
     Keyboard.dismiss();
+    toast('Note saved');
   }
 
   return (
     <FormScreen
       title="Contact"
       actions={mayWrite ? [edit, more] : [more]}
-      footer={mayWrite && <ContactNoteComposer contactId={contact.id} onAdded={showNotes} />}
+      footer={mayWrite && <ContactNoteComposer contactId={contact.id} onAdded={showNewNote} />}
     >
       <CardPhotos contact={contact} />
       <NameBlock contact={contact} />
@@ -88,6 +92,7 @@ function ContactPage({ contact, wasMerged }: { contact: Contact; wasMerged: bool
       />
       {segment === 'details' && <ContactDetails contact={contact} />}
       {segment === 'notes' && <NoteTimeline notes={notes} />}
+      {segment === 'tasks' && <ContactTasks contactId={contact.id} />}
       <MoreActionsSheet {...sheets.propsOf('more')} contact={contact} openTasks={openTasks} />
     </FormScreen>
   );

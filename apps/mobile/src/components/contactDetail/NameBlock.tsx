@@ -13,7 +13,7 @@ export function NameBlock({ contact }: Props) {
         {name}
       </Text>
       {contact.job_title ? (
-        <Text colour="mutedText" centred selectable>
+        <Text variant="detail" colour="mutedText" centred selectable>
           {contact.job_title}
         </Text>
       ) : null}

@@ -6,7 +6,7 @@ import type { SheetProps } from '../Sheet';
 
 type Props = SheetProps & { contacts: Contact[] };
 
-const CSV_DETAIL = 'With notes and tags. Also opens in Excel.';
+const CSV_DETAIL = 'With notes. Opens in Excel too.';
 
 const FORMATS = [
   { format: 'hubspot', icon: 'grid-outline', label: 'CSV for HubSpot', detail: CSV_DETAIL },
@@ -15,7 +15,7 @@ const FORMATS = [
     format: 'vcards',
     icon: 'id-card-outline',
     label: 'vCards',
-    detail: 'For phones, Outlook and Gmail. No notes.',
+    detail: 'For phones, Outlook and Gmail.',
   },
 ] as const;
 

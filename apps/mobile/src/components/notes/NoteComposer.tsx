@@ -50,6 +50,7 @@ export function NoteComposer({ onText, onVoice }: Props) {
           placeholderTextColor={colours.mutedText}
           cursorColor={colours.accent}
           multiline
+          numberOfLines={draft ? undefined : 1}
           maxLength={LIMITS.noteText}
           maxFontSizeMultiplier={2}
           value={draft}
