@@ -1,8 +1,9 @@
 import { likelihoodOf, type Candidate } from './evidence';
 import { hasBusinessWord, hasJobWord, hasLegalForm, isPlace, isSlogan } from './kinds';
 import { after, areAligned, below } from './layout';
+import { parseName } from './names/parseName';
 import { joinPhrases, sharesPrint, slicePhrase, trimPhrase, type Phrase } from './phrase';
-import { hasDigit } from './scripts';
+import { hasDigit, hasEastAsian } from './scripts';
 import { splitWords } from './wordList';
 import { ADDRESS_LABELS, PREMISES_WORDS, STREET_WORDS } from './words/addresses';
 import { ENDORSEMENT_WORDS } from './words/companies';
@@ -27,6 +28,13 @@ const hasPostcode = ({ text }: Phrase) => POSTCODES.some((postcode) => postcode.
 const hasStreet = ({ text, words }: Phrase) =>
   STREET_WORDS.isIn(words) || /^(?:C\/|R\. )/.test(text);
 
+function isWellKnownName(text: string): boolean {
+  const name = parseName(text);
+  return (
+    name !== undefined && (name.isIntroduced || (name.hasKnownGivenName && name.hasKnownFamilyName))
+  );
+}
+
 function withoutLabel(phrase: Phrase): Phrase {
   const label =
     /^[^:\d]+:|^(?:Address|Add\.|A\.? (?=\d)|地址|住所|주소)/i.exec(phrase.text)?.[0] ?? '';
@@ -35,7 +43,7 @@ function withoutLabel(phrase: Phrase): Phrase {
     : phrase;
 }
 
-export function addressLikelihood(phrase: Phrase): number {
+function addressLikelihood(phrase: Phrase): number {
   const { text, words } = phrase;
   const eastAsianUnits = text.match(EAST_ASIAN_UNITS)?.length ?? 0;
   const isNumbered = hasDigit(text);
@@ -49,7 +57,8 @@ export function addressLikelihood(phrase: Phrase): number {
     onlyAPlace: [isPlace(phrase), 1.5],
     commas: [text.includes(','), 1.2],
     eastAsianUnits: [eastAsianUnits >= (isNumbered ? 2 : 4), 5],
-    legalForm: [!isNumbered && hasLegalForm(phrase), -5],
+    legalForm: [hasLegalForm(phrase), isNumbered && hasStreet(phrase) ? -1 : -5],
+    person: [isWellKnownName(text), -3],
     businessWord: [!isNumbered && hasBusinessWord(phrase), -1.5],
     jobWord: [!isNumbered && hasJobWord(phrase), -4],
     identifier: [IDENTIFIER_LABELS.isIn(words) || ENDORSEMENT_WORDS.isIn(words), -2],
@@ -61,21 +70,45 @@ export function addressLikelihood(phrase: Phrase): number {
 /** A line too weak to be an address alone still belongs to one that it adjoins. */
 const COULD_BELONG = 0.17;
 
-function nextLine(last: Phrase, address: Phrase, lines: Phrase[]): Phrase | undefined {
-  const lower = below(address, lines);
-  const next = after(last, lines, 2) ?? (lower && areAligned(address, lower) ? lower : undefined);
-  if (!next || sharesPrint(next, address)) return undefined;
-  const isComplete = hasStreet(address) && hasPostcode(last) && !hasStreet(last);
-  const startsAnother = (isComplete || COUNTRIES.ends(last.words)) && hasDigit(next.text);
-  return startsAnother || withoutLabel(next) !== next ? undefined : next;
+/** A line that says nothing, such as a village's name, belongs if the address goes on under it. */
+function lineUnder(address: Phrase, lines: Phrase[], phrases: Phrase[]): Phrase | undefined {
+  const lower = below(address, phrases);
+  if (!lower || !(areAligned(address, lower) || address.isRemnant || lower.isRemnant))
+    return undefined;
+  if (lines.includes(lower)) return lower;
+  const isBetween = lower.words.length <= 4 && !hasPostcode(address) && below(lower, lines, 1.5);
+  return isBetween &&
+    !hasBusinessWord(lower) &&
+    !hasLegalForm(lower) &&
+    !hasJobWord(lower) &&
+    lower.size < 1.15
+    ? lower
+    : undefined;
 }
 
-function addressFrom(first: Phrase, lines: Phrase[]): Phrase {
-  let address = first;
-  for (let line = nextLine(first, address, lines); line; line = nextLine(line, address, lines)) {
-    address = joinPhrases(address, line, address.text.endsWith(',') ? ' ' : ', ');
+function startsAnother(next: Phrase, last: Phrase, address: Phrase): boolean {
+  const isComplete =
+    (hasStreet(address) && hasPostcode(last) && !hasEastAsian(last.text)) ||
+    COUNTRIES.ends(last.words);
+  return (
+    withoutLabel(next) !== next ||
+    (isComplete && hasDigit(next.text)) ||
+    hasEastAsian(next.text) !== hasEastAsian(last.text)
+  );
+}
+
+function addressFrom(first: Phrase, lines: Phrase[], phrases: Phrase[]): Phrase {
+  let [address, last] = [first, first];
+  for (;;) {
+    const next = after(last, lines, 2) ?? lineUnder(address, lines, phrases);
+    if (!next || sharesPrint(next, address) || startsAnother(next, last, address)) return address;
+    address = joinPhrases(
+      address,
+      next,
+      address.text.endsWith(',') || hasEastAsian(next.text) ? ' ' : ', ',
+    );
+    last = next;
   }
-  return address;
 }
 
 /** Every block of lines that could be an address, each joined into one phrase. */
@@ -83,11 +116,14 @@ export function addressCandidates(phrases: Phrase[]): Candidate[] {
   const lines = phrases.filter((phrase) => addressLikelihood(phrase) > COULD_BELONG);
   const addresses: Phrase[] = [];
   for (const line of lines) {
-    if (!addresses.some((address) => sharesPrint(address, line)))
-      addresses.push(addressFrom(line, lines));
+    if (addresses.some((address) => sharesPrint(address, line))) continue;
+    // A town above an address is the heading of that office.
+    addresses.push(PLACES.covers(line.words) ? line : addressFrom(line, lines, phrases));
   }
   return addresses.map((phrase) => ({ phrase, likelihood: addressLikelihood(phrase) }));
 }
 
 export const addressText = (phrase: Phrase) =>
-  withoutLabel(phrase).text.replace(/^[T7テ干] ?(?=\d{3}-\d{4} ?\p{sc=Han})/u, '〒');
+  withoutLabel(phrase)
+    .text.replace(/^[T7テ干] ?(?=\d{3}-\d{4} ?\p{sc=Han})/u, '〒')
+    .replace(/(?<=\b[A-Z]{1,2}\d\d? )O(?=[A-Z]{2}\b)/, '0');

@@ -1,60 +1,62 @@
 import type { ContactDetails } from './details/contactDetails';
 import { likelihoodOf } from './evidence';
 import { hasJobWord, hasLegalForm } from './kinds';
-import { above, after, below } from './layout';
+import { above } from './layout';
 import type { Phrase } from './phrase';
-import { hasDigit } from './scripts';
+import { hasDigit, isAllCapitals } from './scripts';
 import { BADGE_ROLES, EVENT_WORDS, SPONSOR_LABELS, VENUE_WORDS } from './words/badges';
-import { LINKING_WORDS, MONTHS } from './words/prose';
+import { TRADE_WORDS } from './words/companies';
+import { MONTHS } from './words/prose';
 
 const YEAR = /(?<!\d)20[1-4]\d(?!\d)/;
 const NUMERIC_DATES =
   /\d ?[月월] ?\d+ ?[日일]|\d\.? ?[-~] ?\d\d?[./]\d\d?[./]20\d\d|20\d\d[./]\d\d?[./]\d/;
 
-const isRole = ({ words }: Phrase) => BADGE_ROLES.covers(words);
+/** "BUYER" across a band is a role, but "Buyer" in ordinary print is a job. */
+const isRole = (phrase: Phrase) =>
+  BADGE_ROLES.covers(phrase.words) && (isAllCapitals(phrase.text) || !hasJobWord(phrase));
+
 const isDate = ({ text, words }: Phrase) =>
   (MONTHS.isIn(words) && hasDigit(text)) || NUMERIC_DATES.test(text);
 const isVenue = ({ text, words }: Phrase) => VENUE_WORDS.begins(words) && hasDigit(text);
 const isSponsorLabel = ({ words }: Phrase) => SPONSOR_LABELS.isIn(words);
 
-const isEventName = (phrase: Phrase) =>
-  YEAR.test(phrase.text) ||
-  (EVENT_WORDS.isIn(phrase.words) && !hasLegalForm(phrase) && !hasJobWord(phrase));
+function isEventName(phrase: Phrase): boolean {
+  if (hasLegalForm(phrase)) return false;
+  const { text, words } = phrase;
+  return (
+    YEAR.test(text) || (EVENT_WORDS.isIn(words) && !hasJobWord(phrase) && !TRADE_WORDS.ends(words))
+  );
+}
 
 export function looksLikeBadge(phrases: Phrase[], { emails, phones }: ContactDetails): boolean {
-  const likelihood = likelihoodOf(-2, {
+  const likelihood = likelihoodOf(-1.4, {
     role: [phrases.some(isRole), 3],
-    eventWord: [phrases.some(({ words }) => EVENT_WORDS.isIn(words)), 1.5],
-    year: [phrases.some(({ text }) => YEAR.test(text)), 2.1],
+    eventName: [phrases.some(isEventName), 1.5],
     dates: [phrases.some(isDate), 1.5],
-    sponsor: [phrases.some(isSponsorLabel), 1.5],
-    email: [emails.length > 0, -3],
-    phone: [phones.length > 0, -3],
+    sponsor: [phrases.some(isSponsorLabel), 1],
+    email: [emails.length > 0, -3.2],
+    phone: [phones.length > 0, -3.2],
   });
   return likelihood > 0.5;
 }
 
-/** The sponsor's name follows a label that stands alone. */
-function sponsorAfter(label: Phrase, phrases: Phrase[]): Phrase | undefined {
-  const standsAlone = LINKING_WORDS.removeFrom(SPONSOR_LABELS.removeFrom(label.words)).length <= 1;
-  return standsAlone && label.size < 1.1
-    ? (after(label, phrases) ?? below(label, phrases))
-    : undefined;
-}
-
-/** An event's name heads its dates, even when no word in it says so. */
-function eventAbove(dates: Phrase, phrases: Phrase[]): Phrase | undefined {
-  return EVENT_WORDS.ends(dates.words) ? undefined : above(dates, phrases, 1.6);
-}
-
-/** A badge's print without the event, its dates, the wearer's role and the sponsors. */
-export function aboutTheWearer(phrases: Phrase[]): Phrase[] {
-  const neighbours = [
-    ...phrases.filter(isSponsorLabel).map((label) => sponsorAfter(label, phrases)),
-    ...phrases.filter(isDate).map((dates) => eventAbove(dates, phrases)),
-  ];
+/** What a badge prints about the event rather than its wearer. */
+export function findEventPrint(phrases: Phrase[]): Phrase[] {
+  // An event's name heads its dates, even when no word in it says so.
+  const headings = phrases.filter(isDate).map((dates) => above(dates, phrases, 1.6));
   const kinds = [isRole, isDate, isVenue, isSponsorLabel, isEventName];
   return phrases.filter(
-    (phrase) => !neighbours.includes(phrase) && !kinds.some((is) => is(phrase)),
+    (phrase) => headings.includes(phrase) || kinds.some((isKind) => isKind(phrase)),
   );
+}
+
+/** The wearer's details stand together: what lies beyond the event's print is a ribbon or a sponsor. */
+export function aroundTheName(phrases: Phrase[], name: Phrase, ofEvent: Phrase[]): Phrase[] {
+  const liesBetween = (phrase: Phrase) => (other: Phrase) =>
+    other.side === name.side &&
+    other.vertical === name.vertical &&
+    other.top > Math.min(phrase.bottom, name.bottom) - other.height / 2 &&
+    other.bottom < Math.max(phrase.top, name.top) + other.height / 2;
+  return phrases.filter((phrase) => !ofEvent.some(liesBetween(phrase)));
 }

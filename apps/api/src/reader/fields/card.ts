@@ -12,6 +12,10 @@ export type Card = {
   /** The print that no field has taken yet. */
   phrases: Phrase[];
   isBadge: boolean;
+  /** What a badge says about its event. */
+  eventPrint: Phrase[];
+  phoneLines: Phrase[];
+  addresses: Phrase[];
   /** What stands before the @ of each company address. It often spells the person. */
   mailboxes: string[];
   /** The same of each free address, which spells the business as often as the person. */
@@ -20,7 +24,7 @@ export type Card = {
   brands: string[];
 };
 
-export function toCard(phrases: Phrase[], details: ContactDetails, isBadge: boolean): Card {
+export function spellingsIn(details: ContactDetails) {
   const emails = details.emails.map(({ value }) => value);
   const freeEmails = emails.filter((email) => isFreeMail(domainOf(email)));
   const ownEmails = emails.filter((email) => !freeEmails.includes(email));
@@ -29,8 +33,6 @@ export function toCard(phrases: Phrase[], details: ContactDetails, isBadge: bool
     ...details.websites.map(({ value }) => hostOf(value)),
   ];
   return {
-    phrases,
-    isBadge,
     mailboxes: ownEmails.map(mailboxOf),
     freeMailboxes: freeEmails.map(mailboxOf),
     brands: domains

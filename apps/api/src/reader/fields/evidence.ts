@@ -1,4 +1,4 @@
-import { sharesPrint, type Phrase } from './phrase';
+import type { Phrase } from './phrase';
 
 /**
  * Named clues, each with its weight in log-odds: 1 makes a reading about three times likelier and
@@ -11,9 +11,8 @@ export type Candidate = { phrase: Phrase; likelihood: number };
 /** Under this likelihood a field is left empty rather than guessed. */
 const WORTH_OFFERING = 0.4;
 
-/** The confidence of a value that someone should look at, and of one that they need not. */
+/** The confidence of a value that someone should look at. */
 export const DOUBTFUL = 0.5;
-export const CONFIRMED = 0.98;
 
 /** From 0 to 1, starting from the odds that any one phrase has before it is looked at. */
 export function likelihoodOf(prior: number, evidence: Evidence): number {
@@ -23,6 +22,9 @@ export function likelihoodOf(prior: number, evidence: Evidence): number {
   );
   return 1 / (1 + Math.exp(-logOdds));
 }
+
+/** Likely enough that no other field should take its print, even if it is not the one chosen. */
+export const isConvincing = ({ likelihood }: Candidate) => likelihood > 0.65;
 
 /** Of equally likely candidates, the first wins. */
 export function likeliest<Item extends Candidate>(candidates: Item[]): Item | undefined {
@@ -42,11 +44,8 @@ export function isGarbled({ characterScores }: Phrase): boolean {
   return characterScores.reduce((sum, score) => sum + score, 0) < 0.78 * characterScores.length;
 }
 
-const oddsOf = ({ likelihood }: Candidate) => likelihood / (1 - likelihood);
+export const isHardToRead = (phrase: Phrase) => legibilityOf(phrase) < 0.7;
 
-/** A value is in doubt when it is unlikely, hard to read, or has a rival elsewhere on the card. */
-export function confidenceIn(chosen: Candidate, rivals: Candidate[] = []): number {
-  const rivalOdds = rivals.filter(({ phrase }) => !sharesPrint(phrase, chosen.phrase)).map(oddsOf);
-  const share = oddsOf(chosen) / (oddsOf(chosen) + Math.max(1, ...rivalOdds));
-  return Math.min(share, legibilityOf(chosen.phrase));
-}
+/** A value is in doubt when it may belong in another field, or may be misread. */
+export const confidenceIn = ({ phrase, likelihood }: Candidate) =>
+  Math.min(likelihood ** 2, legibilityOf(phrase));

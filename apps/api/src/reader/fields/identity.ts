@@ -1,9 +1,10 @@
+import { aroundTheName } from './badge';
 import type { Card } from './card';
 import { companyCandidates } from './company';
-import { likeliest } from './evidence';
+import { isConvincing, likeliest } from './evidence';
 import { hasJobWord } from './kinds';
 import { nameCandidates } from './name';
-import { without, type Phrase } from './phrase';
+import { sharesPrint, without, type Phrase } from './phrase';
 import { titleCandidates } from './title';
 
 const leaving = (card: Card, taken?: Phrase) => ({
@@ -12,19 +13,27 @@ const leaving = (card: Card, taken?: Phrase) => ({
 });
 
 /**
- * Weighs the print for name, title and company, each choosing from what the surer ones left. A
+ * Weighs the print for name, title and company, each choosing from what the one before left. A
  * title without a known job word is told only by its place, so the company chooses before it.
  */
 export function identityCandidates(card: Card) {
-  const names = nameCandidates(card);
+  const names = nameCandidates(card, likeliest(companyCandidates(card))?.phrase);
   const name = likeliest(names)?.phrase;
-  const unnamed = leaving(card, name);
+  const phrases = name ? aroundTheName(card.phrases, name, card.eventPrint) : card.phrases;
+  const unnamed = leaving({ ...card, phrases }, name);
 
   const titles = titleCandidates(unnamed, name);
   const knownTitle = likeliest(titles.filter(({ phrase }) => hasJobWord(phrase)))?.phrase;
-  const companies = companyCandidates(leaving(unnamed, knownTitle), name);
-  if (knownTitle) return { names, titles, companies };
-
+  const otherNames = names.filter(isConvincing).map(({ phrase }) => phrase);
+  const companies = companyCandidates(leaving(unnamed, knownTitle), {
+    name,
+    title: knownTitle,
+    otherNames,
+  });
   const company = likeliest(companies)?.phrase;
-  return { names, companies, titles: titleCandidates(leaving(unnamed, company), name) };
+  return {
+    names,
+    companies,
+    titles: titles.filter(({ phrase }) => !company || !sharesPrint(phrase, company)),
+  };
 }

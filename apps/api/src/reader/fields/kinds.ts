@@ -10,7 +10,7 @@ import {
 } from './words/companies';
 import { CONTACT_LABELS, IDENTIFIER_LABELS, SOCIAL_NETWORKS } from './words/labels';
 import { DEGREES, HONORIFICS } from './words/people';
-import { PLACES } from './words/places';
+import { COUNTRIES, PLACES, STATE_CODES } from './words/places';
 import { LINKING_WORDS, SLOGAN_WORDS, WATERMARKS, WEEKDAYS } from './words/prose';
 import { DEPARTMENT_ENDINGS, DEPARTMENT_WORDS, JOB_QUALIFIERS, JOB_WORDS } from './words/titles';
 
@@ -21,8 +21,24 @@ export const hasLegalForm = ({ text, words }: Phrase) =>
 
 export const hasJobWord = ({ words }: Phrase) => JOB_WORDS.isIn(words);
 
+export const isTitle = (phrase: Phrase) => hasJobWord(phrase) && !hasLegalForm(phrase);
+
 export const hasBusinessWord = ({ words }: Phrase) =>
   ORGANISATION_WORDS.isIn(words) || TRADE_WORDS.isIn(words);
+
+const GENERIC_WORDS = [
+  LEGAL_FORMS,
+  ORGANISATION_WORDS,
+  TRADE_WORDS,
+  JOB_QUALIFIERS,
+  CLOSING_LEGAL_FORMS,
+  LINKING_WORDS,
+  COUNTRIES,
+];
+
+/** "Engineering Services Ltd" says what a company is, but not which. */
+export const isGeneric = ({ words }: Phrase) =>
+  GENERIC_WORDS.reduce((rest, list) => list.removeFrom(rest), words).length === 0;
 
 export const isDepartment = ({ words }: Phrase) =>
   DEPARTMENT_WORDS.isIn(words) || (words.length > 2 && DEPARTMENT_ENDINGS.ends(words));
@@ -34,9 +50,11 @@ export const isFieldOfWork = ({ words }: Phrase) =>
 
 /** "Lyon", "Springfield, IL" or "Konya / Türkiye". */
 export function isPlace({ text, words }: Phrase): boolean {
-  const region = /^\D{3,24}(?:,| ?[/-]) ?([^,/-]+)$/.exec(text)?.[1] ?? '';
-  const isStateCode = /^[A-Z]{2}$/.test(region) && !CLOSING_LEGAL_FORMS.has(region);
-  return PLACES.covers(words) || (isStateCode && !DEGREES.has(region)) || PLACES.has(region);
+  const [, town = '', region = ''] = /^(\D{3,24}?) ?[,/-] ?([^,/-]+)$/.exec(text) ?? [];
+  // MD is a doctor as well as a state, and SA a company.
+  const isAmbiguous = DEGREES.has(region) || CLOSING_LEGAL_FORMS.has(region);
+  const endsInState = STATE_CODES.has(region) && (!isAmbiguous || PLACES.has(town));
+  return PLACES.covers(words) || endsInState || PLACES.has(region);
 }
 
 export const isSlogan = ({ text, words }: Phrase) =>

@@ -18,6 +18,9 @@ export function gapBelow(upper: Phrase, lower: Phrase): number {
   return isBelow ? (lower.top - upper.bottom) / tallerOf(upper, lower) : Infinity;
 }
 
+export const gapBetween = (first: Phrase, second: Phrase) =>
+  Math.min(gapBelow(first, second), gapBelow(second, first));
+
 /** The space between two phrases of one row, in heights; infinite when they are not so placed. */
 export function gapAfter(first: Phrase, second: Phrase): number {
   const height = tallerOf(first, second);

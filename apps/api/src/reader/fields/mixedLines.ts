@@ -1,16 +1,26 @@
 // Divides a line that holds several fields, such as "Ann Lee | Buyer" or "CEO, Acme Ltd".
-import { hasBusinessWord, hasJobWord, hasLegalForm, isDepartment, isFieldOfWork } from './kinds';
+import {
+  hasBusinessWord,
+  hasJobWord,
+  hasLegalForm,
+  isDepartment,
+  isFieldOfWork,
+  isPlace,
+  isTitle,
+} from './kinds';
 import { parseName } from './names/parseName';
 import { slicePhrase, stretchOf, trimPhrase, type Phrase } from './phrase';
 import { EAST_ASIAN_CHARACTER, hasDigit, hasEastAsian } from './scripts';
 import { LEGAL_FORMS, ORGANISATION_WORDS } from './words/companies';
 import { isEnglishWord, isGivenName } from './words/dictionary';
+import { FAMILY_NAMES } from './words/familyNames';
 import { IDENTIFIER_LABELS } from './words/labels';
+import { HONORIFICS } from './words/people';
+import { LINKING_WORDS } from './words/prose';
 import { JOB_QUALIFIERS, JOB_WORDS } from './words/titles';
 
 type Divider = { gap: RegExp; divides: (first: Phrase, second: Phrase) => boolean };
 
-const isTitle = (phrase: Phrase) => hasJobWord(phrase) && !hasLegalForm(phrase);
 const isAboutWork = (phrase: Phrase) => isTitle(phrase) || isFieldOfWork(phrase);
 
 const isCompany = (phrase: Phrase) =>
@@ -22,15 +32,41 @@ const isCompany = (phrase: Phrase) =>
 function isPerson(phrase: Phrase): boolean {
   const name = parseName(phrase.text);
   if (!name || hasJobWord(phrase) || hasBusinessWord(phrase) || isDepartment(phrase)) return false;
-  if (hasEastAsian(phrase.text)) return name.isFamiliar;
+  if (hasEastAsian(phrase.text)) return name.hasKnownFamilyName;
   const isOrdinaryWord = (word: string) => isEnglishWord(word) && !isGivenName(word);
   return name.last !== '' && !JOB_QUALIFIERS.isIn(name.words) && !name.words.every(isOrdinaryWord);
+}
+
+function isKnownPerson(phrase: Phrase): boolean {
+  const name = parseName(phrase.text);
+  return isPerson(phrase) && Boolean(name?.hasKnownGivenName || name?.hasKnownFamilyName);
+}
+
+/** With only a space between them, both must be unmistakable. A professor's chair bears a name too. */
+function areNameAndTitle(first: Phrase, second: Phrase): boolean {
+  if (JOB_WORDS.covers(first.words)) {
+    return (
+      !HONORIFICS.covers(first.words) &&
+      !isGivenName(first.text) &&
+      !LINKING_WORDS.begins(second.words) &&
+      isKnownPerson(second) &&
+      !isPlace(second)
+    );
+  }
+  const beginsTitle = JOB_WORDS.begins(second.words) || JOB_QUALIFIERS.begins(second.words);
+  return (
+    beginsTitle &&
+    isTitle(second) &&
+    !HONORIFICS.isIn(second.words) &&
+    !FAMILY_NAMES.covers(second.words) &&
+    isKnownPerson(first)
+  );
 }
 
 function holdDifferentFields(first: Phrase, second: Phrase): boolean {
   return (
     (isTitle(second) && isPerson(first)) ||
-    (isTitle(first) && (isPerson(second) || isCompany(second))) ||
+    (isTitle(first) && (isKnownPerson(second) || isCompany(second))) ||
     (hasLegalForm(first) && !hasDigit(first.text) && hasDigit(second.text)) ||
     (hasDigit(first.text) && IDENTIFIER_LABELS.begins(second.words))
   );
@@ -63,7 +99,8 @@ const DIVIDERS: Divider[] = [
     divides: (first, second) =>
       isAboutWork(first) !== isAboutWork(second) || hasDigit(first.text + second.text),
   },
-  { gap: /[,:|/•·–—]| -|- | (?:at|@) | (?=\()/g, divides: holdDifferentFields },
+  { gap: / (?:at|@) (?!law|large)/gi, divides: isAboutWork },
+  { gap: /[,:|/•·–—]| -|- | ?(?=\([^)]+\)$)| (?=\d)/g, divides: holdDifferentFields },
   {
     gap: new RegExp(`(?<=${EAST_ASIAN})[ /|]+(?=${EAST_ASIAN})`, 'gu'),
     divides: holdDifferentEastAsianFields,
@@ -75,6 +112,11 @@ const DIVIDERS: Divider[] = [
     ),
     divides: (first, second) =>
       areTranslations(first, second) || holdDifferentFields(first, second),
+  },
+  { gap: /(?<=[\p{sc=Latin}.]) (?=\p{Lu})/gu, divides: areNameAndTitle },
+  {
+    gap: new RegExp(`(?<=^${EAST_ASIAN}{2,6})(?=${EAST_ASIAN}{2})`, 'gu'),
+    divides: areNameAndTitle,
   },
 ];
 

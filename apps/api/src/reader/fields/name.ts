@@ -1,5 +1,5 @@
 import type { Card } from './card';
-import { isGarbled, likelihoodOf, type Candidate } from './evidence';
+import { isGarbled, isHardToRead, likelihoodOf, type Candidate, type Evidence } from './evidence';
 import {
   hasBusinessWord,
   hasJobWord,
@@ -8,113 +8,134 @@ import {
   isOnlyDegrees,
   isPlace,
   isSlogan,
+  isTitle,
 } from './kinds';
-import { above, after, areAligned, areOneSize, before, below, isLargest } from './layout';
+import { above, after, before, below, isLargest } from './layout';
+import { acrossRow, isNicknameOf, overTwoLines } from './names/joinedNames';
 import { parseName } from './names/parseName';
 import type { PersonName } from './names/personName';
-import { joinPhrases, sharesPrint, type Phrase } from './phrase';
+import { sharesPrint, type Phrase } from './phrase';
 import { hasEastAsian } from './scripts';
-import { brandSpells, mailboxHasInitials, mailboxSpells } from './spelling';
+import { brandSpells, mailboxHasInitials, mailboxSpells, spacedLikeMailbox } from './spelling';
 import { isEnglishWord, isGivenName } from './words/dictionary';
+import { FAMILY_NAMES } from './words/familyNames';
 import { NAME_PARTICLES } from './words/people';
 import { JOB_QUALIFIERS } from './words/titles';
 
 export type NameCandidate = Candidate & { name: PersonName };
 
-/** The characters of an East Asian name can stand several of their own widths apart. */
-const SPACED_NAME_REACH = 5;
-
-/** The words of a name that were found one by one along a row. */
-function acrossRow(phrase: Phrase, phrases: Phrase[]): Phrase[] {
-  const next = after(phrase, phrases, hasEastAsian(phrase.text) ? SPACED_NAME_REACH : 2);
-  if (!next || !areOneSize(phrase, next) || phrase.words.length + next.words.length > 5) return [];
-  const joined = joinPhrases(phrase, next);
-  return [joined, ...acrossRow(joined, phrases)];
-}
-
-/** Under a badge's large nickname stands the whole name, not only the rest of it. */
-function isWholeName({ text, words: [firstWord = ''] }: Phrase, nickname: Phrase): boolean {
-  const name = parseName(text);
-  if (!name?.last || NAME_PARTICLES.isIn(name.words)) return false;
-  return isGivenName(firstWord) || nickname.words.includes(firstWord);
-}
-
-/** A given name set above the family name. */
-function overTwoLines(upper: Phrase, { phrases, isBadge }: Card): Phrase[] {
-  const lower = below(upper, phrases);
-  if (!lower || !areAligned(upper, lower) || upper.words.length > 2) return [];
-  if (hasEastAsian(upper.text) || isPlace(lower) || isWholeName(lower, upper)) return [];
-  const isOneWord = upper.words.length === 1;
-  const fits = areOneSize(upper, lower)
-    ? lower.size > 1.2 && (isOneWord || lower.words.length === 1)
-    : isBadge && isOneWord && upper.size > lower.size;
-  return fits ? [joinPhrases(upper, lower)] : [];
-}
-
-const isTitle = (phrase?: Phrase) =>
-  phrase !== undefined && hasJobWord(phrase) && !hasLegalForm(phrase);
-
-function nameLikelihood(phrase: Phrase, name: PersonName, card: Card): number {
-  const { phrases, mailboxes, freeMailboxes, brands } = card;
-  const { words } = name;
-  const named = { ...phrase, words };
-  const [under, over] = [below(phrase, phrases, 3), above(phrase, phrases, 3)];
-  const spells = (mailbox: string) => mailboxSpells(mailbox, words);
-  const ordinaryWords = words.filter((word) => isEnglishWord(word) && !isGivenName(word));
-  const startsCompany = (other: Phrase) =>
-    !sharesPrint(other, phrase) &&
-    other.words.join('').startsWith(words.join('')) &&
-    hasLegalForm(other);
-
-  return likelihoodOf(-2, {
-    spelledInEmail: [mailboxes.some(spells), 4],
-    spelledInFreeEmail: [freeMailboxes.some(spells), 1.5],
-    initialsInEmail: [mailboxes.some((mailbox) => mailboxHasInitials(mailbox, words)), 2.5],
-    familiarName: [name.isFamiliar, 2.5],
+function wordEvidence(phrase: Phrase, name: PersonName): Evidence {
+  // Initials can spell anything, and Dean Carpenter is neither a dean nor a carpenter.
+  const isBeyondDoubt = name.hasKnownGivenName && name.hasKnownFamilyName;
+  const words = isBeyondDoubt ? name.words.slice(1, -1) : name.words;
+  const named = { ...phrase, words: words.filter((word) => !/^[a-z]$/.test(word)) };
+  const ordinaryWords = FAMILY_NAMES.removeFrom(NAME_PARTICLES.removeFrom(words)).filter(
+    isEnglishWord,
+  );
+  return {
+    knownGivenName: [name.hasKnownGivenName, 2.2],
+    knownFamilyName: [name.hasKnownFamilyName, 1.8],
+    endsInGivenName: [
+      !name.hasKnownFamilyName && isGivenName(name.last) && !isEnglishWord(name.last),
+      1,
+    ],
     honorificOrDegree: [name.isIntroduced, 3],
     hasInitial: [/(?:^| )\p{Lu}\./u.test(phrase.text), 1.5],
-    titleBelow: [isTitle(under), 2],
-    titleBeside: [
-      !isTitle(under) && [over, before(phrase, phrases), after(phrase, phrases)].some(isTitle),
-      1.2,
-    ],
-    degreesBeside: [[under, over].some((other) => other && isOnlyDegrees(other)), 1.5],
-    largePrint: [phrase.size > 1.15, 1],
-    largestOnBadge: [card.isBadge && isLargest(phrase, phrases), 3],
-    joinedFromPieces: [
-      phrase.parts.length > 0,
-      hasEastAsian(phrase.text) ? 0.3 * phrase.parts.length : -0.3,
-    ],
-    smallPrint: [phrase.size < 0.9, -0.7],
     oneWord: [name.last === '', -3],
-    lowerCase: [/^\P{Lu}*\p{Ll}\P{Lu}*$/u.test(phrase.text), -2],
-    someOrdinaryWord: [ordinaryWords.length > 0, -1],
-    onlyEnglishWords: [words.every(isEnglishWord) && ordinaryWords.length > 0, -1.5],
+    onlyALabel: [phrase.isRemnant && name.last === '' && !name.hasKnownGivenName, -2],
+    twoCharacters: [name.words.join('').length === 2, -0.7],
+    givenNameByItsNumber: [
+      phrase.isRemnant && name.hasKnownGivenName && ordinaryWords.length === 0,
+      2.2,
+    ],
+    noOrdinaryWord: [ordinaryWords.length === 0 && name.words.length <= 3, 0.4],
+    lowerCase: [/^\p{Ll}/u.test(name.first) || /^\p{Ll}\P{Lu}*$/u.test(phrase.text), -2],
+    ordinaryWord: [ordinaryWords.some((word) => !isGivenName(word)), -1.3],
+    onlyOrdinaryWords: [ordinaryWords.length === name.words.length, -1.5],
+    article: [/^(?:the|les?|la|el|il) /i.test(phrase.text) && !name.hasKnownFamilyName, -3],
     jobWord: [hasJobWord(named), -6],
     fieldOfWork: [
       JOB_QUALIFIERS.isIn(words.filter((word) => word.length > 3)) || isDepartment(named),
       -3,
     ],
     businessWord: [hasBusinessWord(named), -5],
-    legalForm: [hasLegalForm(phrase), -6],
+    legalForm: [hasLegalForm({ ...phrase, words: name.words }), -6],
     place: [isPlace(phrase), -4],
     slogan: [isSlogan(named), -2],
-    spellsTheDomain: [brands.some((brand) => brandSpells(brand, words)), -1.5],
-    startsTheLegalName: [phrases.some(startsCompany), -2],
-    besideContactDetail: [phrase.isRemnant, -0.5],
+    hardToRead: [isHardToRead(phrase), -0.5],
     garbled: [isGarbled(phrase), -2],
-  });
+  };
 }
 
-export function nameCandidates(card: Card): NameCandidate[] {
-  return card.phrases
+const isTranscription = (other: Phrase, phrase: Phrase) =>
+  hasEastAsian(other.text) !== hasEastAsian(phrase.text) &&
+  !hasJobWord(other) &&
+  Boolean(parseName(other.text)?.last);
+
+function layoutEvidence(phrase: Phrase, { phrases, phoneLines, isBadge }: Card): Evidence {
+  const [under, over] = [below(phrase, phrases, 3), above(phrase, phrases, 3)];
+  const beside = [over, before(phrase, phrases), after(phrase, phrases)];
+  const hasTitleBelow = under !== undefined && isTitle(under);
+  const isUnderNickname =
+    over !== undefined && isLargest(over, phrases) && isNicknameOf(over, phrase);
+  return {
+    titleBelow: [hasTitleBelow, 2],
+    titleBeside: [!hasTitleBelow && beside.some((other) => other && isTitle(other)), 1],
+    degreesBeside: [[under, over].some((other) => other && isOnlyDegrees(other)), 1.5],
+    sameInOtherScript: [
+      [under, over].some((other) => other && isTranscription(other, phrase)),
+      1.2,
+    ],
+    phoneBelow: [below(phrase, phoneLines, 1.5) !== undefined, 0.5],
+    largePrint: [phrase.size > 1.15, 1],
+    smallPrint: [phrase.size < 0.9, -0.7],
+    largestOnBadge: [isBadge && (isLargest(phrase, phrases) || isUnderNickname), 3],
+    nickname: [under !== undefined && isNicknameOf(phrase, under), -2],
+    spacedCharacters: [hasEastAsian(phrase.text), 0.3 * phrase.parts.length],
+  };
+}
+
+function agreementEvidence(
+  phrase: Phrase,
+  name: PersonName,
+  card: Card,
+  company?: Phrase,
+): Evidence {
+  const { words } = name;
+  const spells = (mailbox: string) => mailboxSpells(mailbox, words);
+  const isCompany = company !== undefined && sharesPrint(company, phrase);
+  const startsCompany = !isCompany && company?.words.join('').startsWith(words.join('')) === true;
+  return {
+    spelledInEmail: [card.mailboxes.some(spells), 4],
+    spelledInFreeEmail: [
+      (!isCompany || name.hasKnownGivenName) && card.freeMailboxes.some(spells),
+      1.5,
+    ],
+    initialsInEmail: [card.mailboxes.some((mailbox) => mailboxHasInitials(mailbox, words)), 2.5],
+    spellsTheDomain: [card.brands.some((brand) => brandSpells(brand, words)), -1],
+    likeliestCompany: [isCompany, -0.8],
+    startsTheCompany: [startsCompany, -2],
+    companyIsElsewhere: [company !== undefined && !isCompany, 0.7],
+  };
+}
+
+/** `company` is what would be the company if the card named nobody. */
+export function nameCandidates(card: Card, company?: Phrase): NameCandidate[] {
+  const { phrases, isBadge, mailboxes, freeMailboxes } = card;
+  return phrases
     .flatMap((phrase) => [
       phrase,
-      ...acrossRow(phrase, card.phrases),
-      ...overTwoLines(phrase, card),
+      ...acrossRow(phrase, phrases),
+      ...overTwoLines(phrase, phrases, isBadge),
     ])
     .flatMap((phrase) => {
-      const name = parseName(phrase.text);
-      return name ? [{ phrase, name, likelihood: nameLikelihood(phrase, name, card) }] : [];
+      const name = parseName(spacedLikeMailbox(phrase.text, [...mailboxes, ...freeMailboxes]));
+      if (!name) return [];
+      const likelihood = likelihoodOf(-2.3, {
+        ...wordEvidence(phrase, name),
+        ...layoutEvidence(phrase, card),
+        ...agreementEvidence(phrase, name, card, company),
+      });
+      return [{ phrase, name, likelihood }];
     });
 }

@@ -1,11 +1,12 @@
 import { withBadgeCode, type ReadFields, type Reading } from '@cardhaul/domain';
 import type { TextLine } from '../textLine';
 import { addressCandidates, addressText } from './address';
-import { aboutTheWearer, looksLikeBadge } from './badge';
-import { toCard } from './card';
+import { findEventPrint, looksLikeBadge } from './badge';
+import { spellingsIn } from './card';
 import { toCardLines, type Candidates } from './cardLines';
+import { crossCheck } from './crossCheck';
 import { readContactDetails } from './details/contactDetails';
-import { confidenceIn, likeliest } from './evidence';
+import { confidenceIn, isConvincing, likeliest } from './evidence';
 import { identityCandidates } from './identity';
 import { isSmallPrint } from './kinds';
 import { splitMixedLine } from './mixedLines';
@@ -40,17 +41,26 @@ function chooseFields({ names, titles, companies, addresses }: Candidates): Part
 
 /** Reads the lines of a card's front, and of its back if there is one, as one contact. */
 export function readFields(sides: TextLine[][], { region, code }: Hints = {}): Reading {
-  const { details, rest } = readContactDetails(sides.flatMap(toPhrases), region);
+  const printed = crossCheck(sides.flatMap(toPhrases));
+  const { details, phoneLines, rest } = readContactDetails(printed, region);
   const isBadge = looksLikeBadge(rest, details);
-  const phrases = (isBadge ? aboutTheWearer(rest) : rest)
+  const eventPrint = isBadge ? findEventPrint(rest) : [];
+  const phrases = rest
+    .filter((phrase) => !eventPrint.includes(phrase))
     .flatMap(splitMixedLine)
     .filter((phrase) => !isSmallPrint(phrase));
 
   const addresses = isBadge ? [] : addressCandidates(phrases);
-  const unaddressed = addresses
-    .filter(({ likelihood }) => likelihood > 0.6)
-    .reduce((left, { phrase }) => without(left, phrase), phrases);
-  const candidates = { addresses, ...identityCandidates(toCard(unaddressed, details, isBadge)) };
+  const addressed = addresses.filter(isConvincing).map(({ phrase }) => phrase);
+  const card = {
+    phrases: addressed.reduce(without, phrases),
+    addresses: addressed,
+    isBadge,
+    eventPrint,
+    phoneLines,
+    ...spellingsIn(details),
+  };
+  const candidates = { addresses, ...identityCandidates(card) };
 
   const fields = savableFields({ ...chooseFields(candidates), ...details });
   return {

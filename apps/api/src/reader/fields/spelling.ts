@@ -1,9 +1,11 @@
 // How names turn into email addresses and domains.
+import { foldText, wordsOf } from '@cardhaul/domain';
 import { distance } from 'fastest-levenshtein';
 import { LINKING_WORDS } from './words/prose';
 
 /** Letters only, and "mueller" the same as "muller". */
-const plain = (text: string) => text.replace(/[^a-z]/g, '').replace(/(?<=[aou])e/g, '');
+export const plainLetters = (text: string) =>
+  text.replace(/[^a-z]/g, '').replace(/(?<=[aou])e/g, '');
 
 const initialsOf = (words: string[]) => words.map((word) => word.charAt(0)).join('');
 
@@ -15,8 +17,8 @@ export function areNearlyEqual(first: string, second: string): boolean {
 
 /** "ann.lee", "alee", "annl" and "lee" all spell Ann Lee, and "rob" spells Robert. */
 export function mailboxSpells(mailbox: string, nameWords: string[]): boolean {
-  const letters = plain(mailbox);
-  const words = nameWords.map(plain).filter(Boolean);
+  const letters = plainLetters(mailbox);
+  const words = nameWords.map(plainLetters).filter(Boolean);
   const explains = (word: string) => {
     if (word.length < 2 || !letters.includes(word)) return false;
     const rest = letters.replace(word, '');
@@ -50,14 +52,14 @@ export function usualMailboxes(nameWords: string[]): string[] {
 
 /** Whether the brand is all of the words, as "acmetools" is of Acme Tools. */
 export const brandSpells = (brand: string, words: string[]) =>
-  plain(brand) !== '' && areNearlyEqual(plain(brand), plain(words.join('')));
+  plainLetters(brand) !== '' && areNearlyEqual(plainLetters(brand), plainLetters(words.join('')));
 
 /** Whether the brand is made from the words: "acme", "acme-group" or "ats" for Acme Tool Supply. */
 export function brandEchoes(brand: string, words: string[]): boolean {
-  const letters = plain(brand);
-  const mainWords = LINKING_WORDS.removeFrom(words).map(plain).filter(Boolean);
+  const letters = plainLetters(brand);
+  const mainWords = LINKING_WORDS.removeFrom(words).map(plainLetters).filter(Boolean);
   const [first = ''] = mainWords;
-  const joined = plain(words.join(''));
+  const joined = plainLetters(words.join(''));
   if (letters.length < 2 || joined.length < 2) return false;
   return (
     mainWords.includes(letters) ||
@@ -67,4 +69,11 @@ export function brandEchoes(brand: string, words: string[]): boolean {
     (first.length >= 5 && letters.includes(first)) ||
     (mainWords.length >= 3 && letters.startsWith(initialsOf(mainWords).slice(0, 3)))
   );
+}
+
+/** "ANNLEE" has lost its space, and "ann.lee" shows where. */
+export function spacedLikeMailbox(text: string, mailboxes: string[]): string {
+  const pieces = mailboxes.map(wordsOf).find((words) => words.join('') === foldText(text));
+  const spaceAt = pieces?.length === 2 ? pieces[0]?.length : undefined;
+  return spaceAt ? `${text.slice(0, spaceAt)} ${text.slice(spaceAt)}` : text;
 }

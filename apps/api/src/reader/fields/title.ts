@@ -1,5 +1,5 @@
 import type { Card } from './card';
-import { isGarbled, likelihoodOf, type Candidate } from './evidence';
+import { isGarbled, isHardToRead, likelihoodOf, type Candidate } from './evidence';
 import {
   hasBusinessWord,
   hasJobWord,
@@ -12,7 +12,7 @@ import {
   lengthInWords,
   runsOn,
 } from './kinds';
-import { above, after, areAligned, areOneSize, before, below, gapBelow } from './layout';
+import { above, after, areAligned, areOneSize, before, below, gapBetween } from './layout';
 import { joinPhrases, sharesPrint, type Phrase } from './phrase';
 import { countLetters, hasDigit } from './scripts';
 import { brandEchoes, brandSpells } from './spelling';
@@ -43,8 +43,7 @@ function titleLikelihood(
   const isUnderName = name !== undefined && isAt(below(name, phrases, 3));
   const isByName =
     name !== undefined &&
-    (gapBelow(name, phrase) < 4 ||
-      [above, before, after].some((find) => isAt(find(name, phrases))));
+    (gapBetween(name, phrase) < 4 || [before, after].some((find) => isAt(find(name, phrases))));
   const namesJob = hasJobWord(phrase);
 
   return likelihoodOf(-3.5, {
@@ -52,6 +51,7 @@ function titleLikelihood(
     fieldOfWork: [!namesJob && isFieldOfWork(phrase), 1],
     underName: [isUnderName, 3.3],
     nearName: [isByName && !isUnderName, 2],
+    taglineOfLogo: [!isByName && (above(phrase, phrases)?.size ?? 0) > 1.2 * phrase.size, -1],
     nobodyNamed: [name === undefined, -1],
     // Badges print a company more often than a title.
     unknownOnBadge: [isBadge && !namesJob, -1],
@@ -72,6 +72,7 @@ function titleLikelihood(
     tooLong: [lengthInWords(phrase) > 8, -1.5],
     largerThanName: [name !== undefined && phrase.size > 1.1 * name.size, -1],
     besideContactDetail: [phrase.isRemnant, -1.5],
+    hardToRead: [isHardToRead(phrase), -1.4],
     garbled: [isGarbled(phrase), -2],
   });
 }

@@ -16,9 +16,12 @@ const SINGLE_FIELDS = ['first_name', 'last_name', 'job_title', 'company', 'addre
 
 export const rounded = (share: number) => Math.round(share * 100) / 100;
 
-/** Without the comma that led to the next line, or brackets and quotes around the whole. */
+/** With a space after each abbreviation, and no comma at the end or brackets around the whole. */
 export const fieldText = (text: string) =>
-  text.replace(/[ ,&]+$/, '').replace(/^[("“]([^()]*)[)"”]$/, '$1');
+  text
+    .replace(/(?<=\p{Ll}\.)(?=\p{Lu}\p{Ll})/gu, ' ')
+    .replace(/[ ,&]+$/, '')
+    .replace(/^[("“]([^()]*)[)"”]$/, '$1');
 
 function savable({ value, confidence }: ReadValue, schema: z.ZodType<string | null>): ReadValue[] {
   const saved = schema.safeParse(value).data;

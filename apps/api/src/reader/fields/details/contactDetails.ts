@@ -2,8 +2,8 @@ import type { ReadFields } from '@cardhaul/domain';
 import { piecesAround, slicePhrase, type Phrase, type Stretch } from '../phrase';
 import { splitWords } from '../wordList';
 import { CONTACT_LABELS } from '../words/labels';
-import { domainOf, findEmails } from './emails';
-import { findPhones } from './phones';
+import { domainOf, findEmails, joinWrappedEmails } from './emails';
+import { findPhones, toReadPhones } from './phones';
 import { likelyRegions } from './regions';
 import { findWebsites, hostOf } from './websites';
 
@@ -14,6 +14,7 @@ function takeOut<Found extends Stretch>(phrases: Phrase[], find: (phrase: Phrase
   const searched = phrases.map((phrase) => ({ phrase, found: find(phrase) }));
   return {
     found: searched.flatMap(({ found }) => found),
+    foundIn: searched.filter(({ found }) => found.length > 0).map(({ phrase }) => phrase),
     rest: searched.flatMap(({ phrase, found }) =>
       found.length > 0 ? piecesAround({ ...phrase, isRemnant: true }, found) : [phrase],
     ),
@@ -31,17 +32,17 @@ function withoutClosingLabel(phrase: Phrase): Phrase {
 
 /** Emails, websites and phones are told by their shape, so they are read first. */
 export function readContactDetails(phrases: Phrase[], deviceRegion?: string) {
-  const emails = takeOut(phrases, findEmails);
+  const emails = takeOut(joinWrappedEmails(phrases), (phrase) => findEmails(phrase, phrases));
   const emailDomains = emails.found.map(({ value }) => domainOf(value));
-  const websites = takeOut(emails.rest, (phrase) => findWebsites(phrase, emailDomains));
+  const websites = takeOut(emails.rest, (phrase) => findWebsites(phrase, phrases));
   const domains = [...emailDomains, ...websites.found.map(({ value }) => hostOf(value))];
   const regions = likelyRegions(phrases, domains, deviceRegion);
   const phones = takeOut(websites.rest, (phrase) => findPhones(phrase, websites.rest, regions));
 
   const details: ContactDetails = {
     emails: emails.found,
-    phones: phones.found,
+    phones: toReadPhones(phones.found, regions),
     websites: websites.found,
   };
-  return { details, rest: phones.rest.map(withoutClosingLabel) };
+  return { details, phoneLines: phones.foundIn, rest: phones.rest.map(withoutClosingLabel) };
 }

@@ -1,4 +1,5 @@
 import { parse } from 'tldts';
+import type { Phrase } from '../phrase';
 
 /** Endings that need no "www" to be believed. "B.Tech" and "Co.Ltd" also end in real ones. */
 const FAMILIAR_ENDING = /^(?:com|net|org|edu|gov|info|biz)$/;
@@ -14,6 +15,14 @@ export const hasFamiliarEnding = (domain: string) => FAMILIAR_ENDING.test(ending
 
 export const hasRealEnding = (domain: string) =>
   domain.includes('.') && parse(domain).isIcann === true;
+
+export const isPrintedTwice = (domain: string, phrases: Phrase[]) =>
+  /\w{3}\.\w/.test(domain) &&
+  phrases.flatMap(({ text }) => text.toLowerCase().split(domain).slice(1)).length > 1;
+
+/** An ending that does not exist is a misreading, unless it was read the same way twice. */
+export const isBelievable = (domain: string, phrases: Phrase[]) =>
+  hasRealEnding(domain) || isPrintedTwice(domain, phrases);
 
 /** The part that names the owner: "acme" in "mail.acme.co.uk". */
 export const ownerOf = (domain: string) => parse(domain).domainWithoutSuffix ?? '';

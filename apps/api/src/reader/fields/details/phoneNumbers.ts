@@ -23,7 +23,7 @@ const isLongEnough = (number: string) => nationalDigits(number).length >= FEWEST
 
 /** Where a run that holds two numbers divides: at a slash, or at the gap nearest its middle. */
 function dividerIn(run: string): RegExpExecArray | undefined {
-  const gaps = [...run.matchAll(/ ?[/~·] ?| - | /g)].filter(({ index }) =>
+  const gaps = [...run.matchAll(/ ?[/~·] ?| - | |(?<=\d)(?=\()/g)].filter(({ index }) =>
     isLongEnough(run.slice(0, index)),
   );
   const slash = gaps.find(([gap]) => /[/~·]/.test(gap));

@@ -1,7 +1,7 @@
 import { unique } from '@cardhaul/domain';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { Phrase } from '../phrase';
-import { COUNTRIES, REGION_BY_COUNTRY, US_STATE_CODE } from '../words/places';
+import { COUNTRIES, REGION_BY_COUNTRY, US_STATES } from '../words/places';
 import { endingOf } from './domains';
 
 /** Country domains that are sold to everyone. */
@@ -23,7 +23,7 @@ const BORROWED_ENDINGS = [
 
 /** Scripts, postcodes, tax numbers and company forms that only one country prints. */
 const NATIONAL_MARKS = {
-  US: new RegExp(`, (?:${US_STATE_CODE.source}) ?\\d{5}\\b`),
+  US: new RegExp(`, (?:${US_STATES.join('|')}) ?\\d{5}\\b`),
   CA: /\b[A-Z]\d[A-Z] \d[A-Z]\d\b/,
   GB: /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/,
   AU: /\b(?:(?:NSW|VIC|QLD) \d{4}|ABN)\b/,

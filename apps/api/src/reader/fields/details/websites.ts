@@ -9,6 +9,8 @@ import {
   endingOf,
   hasFamiliarEnding,
   hasRealEnding,
+  isBelievable,
+  isPrintedTwice,
   ownerOf,
   repairDomain,
 } from './domains';
@@ -35,18 +37,22 @@ function isBareDomain(printed: string, phrase: Phrase): boolean {
     : standsAlone && hasCountryEnding;
 }
 
-export function findWebsites(phrase: Phrase, emailDomains: string[]): (ReadValue & Stretch)[] {
+export function findWebsites(phrase: Phrase, phrases: Phrase[]): (ReadValue & Stretch)[] {
   return [...phrase.text.matchAll(WEBSITE)].flatMap((match) => {
     const [, scheme, www, printedDomain = '', path = ''] = match;
     const domain = repairDomain(printedDomain);
-    const isAnnounced = Boolean(scheme ?? www) || emailDomains.includes(domain);
+    const isAnnounced =
+      Boolean(scheme ?? www) ||
+      (/\.[a-z]+$/.test(printedDomain) && isPrintedTwice(domain, phrases));
     if (!isAnnounced && !isBareDomain(printedDomain, phrase)) return [];
 
-    const value = normaliseWebsite(`${scheme ?? 'https'}://${www ? 'www.' : ''}${domain}${path}`);
+    const value = normaliseWebsite(
+      `${scheme ?? 'https'}://${www ? 'www.' : ''}${domain}${isAllCapitals(printedDomain + path) ? path.toLowerCase() : path}`,
+    );
     if (!value) return [];
     const { start, end } = stretchOf(match);
     const legibility = legibilityOf(slicePhrase(phrase, end - (printedDomain + path).length, end));
-    const confidence = Math.min(legibility, hasRealEnding(domain) ? 1 : DOUBTFUL);
+    const confidence = Math.min(legibility, isBelievable(domain, phrases) ? 1 : DOUBTFUL);
     return [{ value, confidence, start, end }];
   });
 }

@@ -3,6 +3,8 @@ import { EAST_ASIAN_SURNAMES, JAPANESE_SURNAME_ENDINGS } from '../words/eastAsia
 import type { PersonName } from './personName';
 
 const COURTESY = / ?(?:(?:[工理医農]学)?博士|硕士|碩士|先生|女士|小姐|様|박사|님)$/;
+/** A given name for use abroad, printed beside the real one. */
+const WESTERN_NAME = / ?\(?[A-Z][a-z]{2,}\)?$|^[A-Z][a-z]{2,} ?/;
 const NAME_SHAPE =
   /^(?:\p{sc=Hangul}{2,4}|\p{sc=Han}{2,6}|\p{sc=Han}{1,3}[\p{sc=Hiragana}\p{sc=Katakana}]{2,4}\p{sc=Han}?)$/u;
 
@@ -24,7 +26,7 @@ function surnameLength(groups: string[]): number {
 
 /** Chinese, Japanese and Korean names: the family name comes first. */
 export function parseEastAsianName(text: string): PersonName | undefined {
-  const groups = text.replace(COURTESY, '').split(' ');
+  const groups = text.replace(WESTERN_NAME, '').replace(COURTESY, '').split(' ');
   const name = groups.join('');
   if (!NAME_SHAPE.test(name)) return undefined;
 
@@ -33,7 +35,8 @@ export function parseEastAsianName(text: string): PersonName | undefined {
     first: name.slice(last.length),
     last,
     words: [...name],
-    isFamiliar: isSurname(last),
+    hasKnownGivenName: false,
+    hasKnownFamilyName: isSurname(last),
     isIntroduced: COURTESY.test(text),
   };
 }

@@ -12,7 +12,9 @@ const isHonorific = (word: string) =>
 
 /** Unlisted degrees are told by their capitals: "FRSA", "M.Ed.", "CEnv". */
 const looksLikeDegree = (word: string) =>
-  DEGREES.has(word) || (/^\p{Lu}\p{Ll}{0,3}\.?\p{Lu}/u.test(word) && !LEGAL_FORMS.has(word));
+  DEGREES.has(word) ||
+  HONORIFICS.has(word) ||
+  (/^\p{Lu}\p{Ll}{0,3}\.?\p{Lu}/u.test(word) && !LEGAL_FORMS.has(word));
 
 function countHonorifics(words: string[]): number {
   const lengths = words.map((_, index) => index).reverse();
@@ -26,13 +28,16 @@ function countHonorifics(words: string[]): number {
 function isUnpunctuatedDegree(word: string, name: string): boolean {
   const isDistinct =
     word.length > 2 || /^[JS]r/.test(word) || isAllCapitals(word) !== isAllCapitals(name);
-  return DEGREES.has(word) && isDistinct;
+  return (
+    (DEGREES.has(word) && isDistinct) || /^\p{Lu}{3,}\p{Ll}+$|^(?:\p{Lu}\p{Ll}?\.){3}/u.test(word)
+  );
 }
 
 /** The words of a name without what is printed around it, and any name that follows a comma. */
 export function withoutHonours(text: string) {
   const [printed = [], following = []] = text
     .replace(ASIDES, ' ')
+    .replace(/(?<=^\p{L}{2,4}\.?) ?\//u, ' ')
     .split(',')
     .map((part) => part.split(' ').filter(Boolean));
 

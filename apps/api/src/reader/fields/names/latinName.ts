@@ -2,6 +2,7 @@ import { wordsOf } from '@cardhaul/domain';
 import { countLetters, isAllCapitals, startsWithCapital } from '../scripts';
 import { isGivenName } from '../words/dictionary';
 import { LEADING_SURNAMES } from '../words/eastAsianSurnames';
+import { FAMILY_NAMES } from '../words/familyNames';
 import { NAME_PARTICLES } from '../words/people';
 import { withoutHonours } from './honours';
 import { inOrdinaryCase } from './letterCase';
@@ -10,15 +11,17 @@ import type { PersonName } from './personName';
 const MOST_WORDS = 6;
 const NAME_WORD = /^'?\p{L}[\p{L}\p{M}'.-]*$/u;
 
-export const isInitial = (word: string) => /^(?:\p{Lu}\.-?)*\p{Lu}\.?$/u.test(word);
+/** "J.", "J.-P.", and a shortened name such as "Md." or "Mª". */
+const isInitial = (word: string) => /^(?:\p{Lu}\.-?)*\p{Lu}(?:\p{L}?\.|ª)?$/u.test(word);
 
-const isParticle = (word: string) => !isInitial(word) && NAME_PARTICLES.has(word);
+const isParticle = (word: string) => !/^\p{Lu}(?:\.|$)/u.test(word) && NAME_PARTICLES.has(word);
+const isFamilyName = (word: string) => FAMILY_NAMES.isIn(wordsOf(word));
 const isShouted = (word: string) => isAllCapitals(word) && !isInitial(word);
 
 /** Wang Xiaoming and Kim Min-jun, but not Kim Wilson or Lee Harris. */
 function leadsWithSurname([surname = '', ...given]: string[]): boolean {
   const syllables =
-    /^(?:(?:[zcsktpn]h|ng|tr|[b-df-hj-np-tw-z])?[yw]?[aeiouy]{1,3}(?:ng|nh|[nmkct])?){1,2}$/;
+    /^(?:(?:[zcsktpn]h|ng|tr|[b-df-hj-np-tv-z])?[yw]?[aeiouy]{1,3}(?:ng|nh|[nmkct])?){1,2}$/;
   return (
     LEADING_SURNAMES.has(surname) &&
     !(given.length === 1 && LEADING_SURNAMES.has(given.join())) &&
@@ -31,16 +34,30 @@ function surnameStart(words: string[]): number {
   if (particleAt > 0) return particleAt;
   // A middle word that is no given name is the first of two family names.
   const middle = words.at(-2) ?? '';
-  const hasTwoSurnames = words.length > 2 && !isInitial(middle) && !isGivenName(middle);
+  const hasTwoSurnames =
+    words.length > 2 &&
+    !isInitial(middle) &&
+    (!isGivenName(middle) || (isFamilyName(middle) && words.length > 3));
   return words.length - (hasTwoSurnames && !isInitial(words.at(-3) ?? '') ? 2 : 1);
 }
 
 function divideName(words: string[]): [given: string[], family: string[]] {
   if (words.length === 1) return [words, []];
-  const marksSurname = words.some(isShouted) && !isAllCapitals(words.join(''));
+  const [first = '', second = ''] = words;
+  // Capitals mark the family name, except on a badge that shouts the given name.
+  const shoutsGivenName =
+    isShouted(first) &&
+    isGivenName(first) &&
+    !isGivenName(second) &&
+    !isFamilyName(first) &&
+    !LEADING_SURNAMES.has(first);
+  const marksSurname = words.some(isShouted) && !isAllCapitals(words.join('')) && !shoutsGivenName;
+  const isReversed =
+    words.length === 2 && isFamilyName(first) && !isGivenName(first) && isGivenName(second);
   const shoutedAt = marksSurname ? words.findIndex(isShouted) : Infinity;
   if (shoutedAt === 0) return [words.filter((word) => !isShouted(word)), words.filter(isShouted)];
-  if (!marksSurname && leadsWithSurname(words)) return [words.slice(1), words.slice(0, 1)];
+  if (!marksSurname && (isReversed || leadsWithSurname(words)))
+    return [words.slice(1), words.slice(0, 1)];
   const start = Math.min(shoutedAt, surnameStart(words));
   return [words.slice(0, start), words.slice(start)];
 }
@@ -53,18 +70,18 @@ function isWrittenLikeAName(words: string[]): boolean {
     words.length <= MOST_WORDS &&
     words.every((word) => NAME_WORD.test(word)) &&
     words.some((word) => !isInitial(word) && countLetters(word) > 1) &&
-    isEvenlyCased
+    (isEvenlyCased || leadsWithSurname(words))
   );
 }
 
-/** Puts back what the recogniser loses: "JanSmit", "J.Smit", and "lan" for "Ian". */
+/** Mends the spaces of "JanSmit", "J.Smit" and "Jan- Willem". */
 function repairSpelling(text: string): string {
   return text
-    .replace(/(?<=\p{L}\.)(?=\p{L}{3})/gu, ' ')
+    .replace(/(?<=\p{L})- (?=\p{Lu})/u, '-')
+    .replace(/(?<=\p{L}\.)(?=\p{L}{3})|(?<=\p{Ll}{2}\.|^\p{L}{2}\.)(?=\p{Lu})/gu, ' ')
     .replace(/^\p{Lu}\p{Ll}{2,}(?=\p{Lu}(?:\p{Ll}+$|\. ))/u, (word) =>
       isGivenName(word) && !isParticle(word) ? `${word} ` : word,
-    )
-    .replace(/^l(?=\p{Ll}+ \p{Lu})/u, 'I');
+    );
 }
 
 export function parseLatinName(text: string): PersonName | undefined {
@@ -82,7 +99,9 @@ export function parseLatinName(text: string): PersonName | undefined {
     first: inOrdinaryCase(firstNames, isLowerCase),
     last: inOrdinaryCase(family, isLowerCase),
     words: wordsOf([...afterComma, ...words].join(' ')),
-    isFamiliar: isGivenName(callingName) || LEADING_SURNAMES.has(family.join('')),
+    hasKnownGivenName: isGivenName(callingName),
+    hasKnownFamilyName:
+      FAMILY_NAMES.ends(wordsOf(family.join(' '))) || LEADING_SURNAMES.has(family.join('')),
     isIntroduced: hadHonours,
   };
 }

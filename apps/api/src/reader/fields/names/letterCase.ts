@@ -3,8 +3,8 @@ import { isAllCapitals } from '../scripts';
 /** Particles that stay small in ordinary case. Others, such as Al and Di, take a capital. */
 const SMALL_PARTICLE = /^(?:van|von|der|den|ter|de|del|da|das|do|dos|du|bin|binti|y)$/;
 
-/** Dotless and dotted i are different letters in Turkish, whose other letters give it away. */
-const localeOf = (text: string) => (/[İıŞşĞğ]/.test(text) ? 'tr' : 'en');
+/** Where a name has Turkish dotted and dotless i, a plain capital I is the dotless one. */
+const localeOf = (text: string) => (/[İı]/.test(text) ? 'tr' : 'en');
 
 function capitalise(word: string, locale: string): string {
   return word
@@ -17,7 +17,8 @@ export function inOrdinaryCase(words: string[], isLowerCase: boolean): string {
   const locale = localeOf(words.join(''));
   return words
     .map((word, index) => {
-      const areInitials = /^[^AEIOUY\P{ASCII}]{2,3}$/u.test(word) && word !== 'NG';
+      const areInitials =
+        /^[^AEIOUY\P{ASCII}]{2,3}$/u.test(word) && !['NG', 'ST', 'MD'].includes(word);
       const isShouted = isAllCapitals(word.replace(/^Ma?c/, '')) && !areInitials;
       if (!isShouted && !isLowerCase) return word;
       const small = word.toLowerCase();

@@ -6,7 +6,7 @@ import type { PersonName } from './personName';
 
 /** The text as a person's name, if it is written like one. */
 export function parseName(text: string): PersonName | undefined {
-  const [, label = '', labelled = ''] = /^([^:]+): ?(.+)$/.exec(text) ?? [];
+  const [, label = '', labelled = ''] = /^([^:]+:|call ) ?(.+)$/i.exec(text) ?? [];
   if (NAME_LABELS.has(label)) {
     const name = parseName(labelled);
     return name && { ...name, isIntroduced: true };

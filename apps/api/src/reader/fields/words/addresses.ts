@@ -4,7 +4,7 @@ import { WordList } from '../wordList';
 export const STREET_WORDS = new WordList(`
 *street, st, *road, rd, *avenue, ave, av, boulevard, blvd, drive, lane, ln, way, court, ct, place, pl,
 square, sq, terrace, crescent, close, circle, cir, parkway, pkwy, highway, hwy, freeway, expressway,
-turnpike, pike, trail, loop, row, mews, quay, wharf, parade, esplanade, broadway, bypass, alley, po box,
+turnpike, pike, trail, loop, row, mews, quay, wharf, parade, esplanade, broadway, bypass, walk, grove, gardens, alley, po box,
 p box, post box, gpo, pob, box, marg, salai, gali, chowk, cross, *straße, *str, *weg, *platz, *allee,
 *gasse, *damm, *ufer, chaussee, ring, postfach, rue, bd, chemin, impasse, quai, route, cours, bp, cedex,
 calle, avenida, avda, paseo, carrera, cra, carretera, ctra, camino, calzada, pasaje, jirón, apartado, rua,
@@ -25,7 +25,7 @@ near, nr, behind, beside, next to, junction, pin, gebäude, etage, gewerbegebiet
 zi, za, zac, piso, planta, oficina, edificio, edif, local, nave, polígono, colonia, col, urb, cp, sala,
 andar, conj, bloco, bairro, jardim, jd, vila, centro, cep, lok, kat, daire, blok, osb, sitesi, gedung,
 lantai, lt, kav, ruko, komplek, kawasan, wisma, menara, taman, tingkat, bandar, brgy, barangay, moo, quận,
-phường, tầng, lầu, tp`);
+phường, tầng, lầu, tp, ビル, タワー, 階, 大厦, 大樓, 빌딩, 타워`);
 
 /** What introduces an address. */
 export const ADDRESS_LABELS = new WordList(`

@@ -4,7 +4,7 @@ import { WordList } from '../wordList';
 export const BADGE_ROLES = new WordList(`
 attendee, visitor, trade visitor, exhibitor, delegate, participant, speaker, keynote, presenter, panelist,
 panellist, moderator, sponsor, press, media, staff, crew, volunteer, organiser, organizer, guest, vip,
-buyer, hosted buyer, vendor, member, new member, first timer, first time attendee, committee,
+buyer, hosted buyer, vendor, retailer, startup, member, new member, first timer, first time attendee, committee,
 all access, full access, full conference, expo only, day pass, pass, badge, besucher, fachbesucher,
 aussteller, teilnehmer, teilnehmerin, presse, gast, visiteur, exposant, intervenant, congressiste, invité,
 visitante, expositor, expositora, asistente, participante, ponente, prensa, invitado, congresista,
@@ -27,7 +27,7 @@ encuentro, foro, feira, congresso, encontro, fiera, salone, convegno, *beurs, co
 export const SPONSOR_LABELS = new WordList(`
 sponsored by, sponsor, sponsors, supported by, presented by, powered by, hosted by, organised by,
 organized by, brought to you by, courtesy of, in partnership with, in association with, official partner,
-event partner, gesponsert, unterstützt, unterstützung, präsentiert von, *sponsor, partenaire,
+event partner, media partner, lanyard partner, gesponsert, unterstützt, unterstützung, präsentiert von, *sponsor, partenaire,
 sponsorisé, avec le soutien, patrocinado, patrocinador, patrocina, patrocínio, apoio, realização,
 sponsorizzato, con il patrocinio, gesponsord, mogelijk gemaakt, sponsoru, sponsorluğunda, 協賛, 主催, 後援,
 赞助, 贊助, 主办, 후원, 협찬, 주최`);

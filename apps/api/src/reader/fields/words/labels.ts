@@ -3,7 +3,7 @@ import { WordList } from '../wordList';
 
 const MOBILE = `
 m, c, mobile, mob, mobil, mo, mb, mbl, cell, cel, cellular, cell phone, mobile phone, hp, handphone, gsm,
-whatsapp, whats, wa, handy, funk, mobiltelefon, natel, portable, port, móvil, celular, telemóvel, tlm,
+whatsapp, whats, text, sms, wa, handy, funk, mobiltelefon, natel, portable, port, móvil, celular, telemóvel, tlm,
 cellulare, mobiel, kom, komórka, tel kom, cep tel, dđ, di động, моб, 携帯, 携帯電話, 手机, 手機, 行動, 行動電話,
 移动电话, 手提, 휴대폰, 휴대전화, 핸드폰, 모바일`;
 
@@ -15,7 +15,7 @@ const HOME = 'h, r, home, res, resi, residence, privat, privé, domicile, 自宅
 const WORK = `
 t, p, o, d, w, tel, tele, telephone, phone, phones, ph, pho, office, off, work, business, bus, direct, dir,
 direct line, direct dial, ddi, did, dl, main, desk, landline, board, switchboard, reception, voice, call,
-call us, contact, toll free, freephone, hotline, helpline, pbx, pabx, telefon, fon, zentrale, durchwahl,
+call us, contact, toll free, freephone, hotline, helpline, pbx, pabx, trunkline, telefon, fon, zentrale, durchwahl,
 büro, bureau, fixe, standard, teléfono, teléfonos, tels, telf, tlf, tfno, tfn, oficina, directo,
 conmutador, telefone, fone, fones, ufficio, telefoon, direkt, växel, puh, telp, telepon, đt, điện thoại,
 sđt, тел, 電話, 电话, 直通, 代表, 座机, 总机, 總機, 專線, 热线, 전화, 대표전화, 직통, 사무실`;
@@ -49,7 +49,7 @@ export const CONTACT_LABELS = new WordList([MOBILE, FAX, HOME, WORK, OTHER, NUMB
 
 /** What introduces a tax, licence, bank or chat number, any of which can look like a phone. */
 export const IDENTIFIER_LABELS = new WordList(`
-vat, vat reg, tax, tax id, tin, ein, gst, gstin, pan no, cin, abn, acn, uen, trn, ntn, reg, regn, co reg,
+vat, vat reg, tax, tax id, tin, ein, gst, gstin, pan no, cin, abn, acn, uen, trn, cr, rc, ntn, reg, regn, co reg,
 company no, registration, registered in, licence, license, lic, nmls, dre, bre, calbre, npi, crd, duns,
 iban, swift, bic, acct, account no, isbn, id, ust, ust id, ust idnr, uid, steuernummer, st nr, hrb, blz,
 konto, siret, siren, rcs, tva, cif, nif, rfc, ruc, rut, nit, cuit, cédula, céd prof, cnpj, cpf, creci, crea,

@@ -9,7 +9,7 @@ dipl wirtsch, dipl betriebswirt, fh, univ, med, dent, vet, rer nat, rer pol, dr 
 habil, mag, mmag, ddr, mme, mlle, maître, docteur, pr, sr, sra, srta, dra, lic, licda, lcdo, lcda, arq,
 mtro, mtra, profa, enga, dott, dottssa, ssa, avv, arch, geom, rag, sig, sigra, ir, drs, dhr, mevr, mgr, inż,
 hab, lek, adw, bc, doc, mudr, judr, phdr, rndr, mvdr, av, uzm, op dr, yrd, öğr, dt, müh, dato, datuk,
-datin, tan sri, haji, hj, hjh, encik, puan, ths, pgs`);
+datin, tan sri, haji, hj, hjh, encik, puan, ths, pgs, dña, alhaji, chief, barr`);
 
 /** Degrees, licences and generations that are printed after a name. */
 export const DEGREES = new WordList(`
@@ -25,10 +25,10 @@ cbe, qc, kc`);
 /** Small words that begin a family name. */
 export const NAME_PARTICLES = new WordList(`
 van, von, vom, zu, zur, der, den, ter, ten, t, de, del, della, dell, degli, dei, di, da, dal, dalla, das, do,
-dos, du, des, la, le, lo, las, los, af, av, st, saint, mac, mc, al, el, bin, binti, bte, bint, ibn, ben, abu,
+dos, du, des, la, le, lo, las, los, af, av, st, saint, mac, mc, al, el, bin, binti, bte, bint, ibn, ben, abu, abd,
 y, e`);
 
 /** Labels that introduce the person. */
 export const NAME_LABELS = new WordList(`
-name, full name, contact, contact person, attn, hello my name is, my name is, nom, nombre, nome, naam,
+name, full name, call, ask for, contact, contact person, attn, hello my name is, my name is, nom, nombre, nome, naam,
 ansprechpartner, contato, contacto, 姓名, 氏名, 联系人, 聯絡人, 성명, 이름`);

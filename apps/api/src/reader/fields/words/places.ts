@@ -36,8 +36,14 @@ export const REGION_BY_COUNTRY = new Map(
 const COUNTRY_NAMES = [...REGION_BY_COUNTRY.keys()].join();
 export const COUNTRIES = new WordList(COUNTRY_NAMES);
 
-export const US_STATE_CODE =
-  /A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]/;
+export const US_STATES =
+  `AL AK AZ AR CA CO CT DE DC FL GA HI ID IL IN IA KS KY LA ME MD MA MI MN MS MO
+MT NE NV NH NJ NM NY NC ND OH OK OR PA RI SC SD TN TX UT VT VA WA WV WI WY`.split(/\s/);
+
+/** American, Canadian, Australian and Brazilian states. */
+export const STATE_CODES =
+  new WordList(`${US_STATES.join()}, ON, QC, BC, AB, MB, SK, NS, NB, NSW, VIC,
+QLD, TAS, SP, RJ, MG, RS, PR, BA, PE, CE, GO, DF, ES`);
 
 const STATES = `
 alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida, hawaii, idaho,

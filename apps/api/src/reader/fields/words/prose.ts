@@ -7,12 +7,12 @@ voor, van, och, og, i, ve, dan`);
 
 /** Words of slogans, offers and instructions, which names and titles do not use. */
 export const SLOGAN_WORDS = new WordList(`
-we, our, your, you, yours, us, my, is, are, its, that, with, from, where, when, what, how, all, every, since,
+we, our, your, you, yours, call us, contact us, find us, like us, my, is, are, its, that, with, from, where, when, what, how, all, every, since,
 established, estd, not, just, more, than, better, please, thank, thanks, welcome, follow, visit, scan, get,
 let, lets, make, makes, making, bringing, creating, delivering, connecting, empowering, helping, serving,
 providing, specializing, specialising, specialists in, specialist in, dealers in, dealer in, deals in,
 mfrs, mfg of, manufacturers of, manufacturer of, exporters of, suppliers of, stockist, stockists,
-wholesale, available, free, appointment, appointments, wir, ihr, ihre, ihnen, seit, mit, nach, votre, vos,
+wholesale, insured, bonded, owned, residential commercial, tagline, slogan, available, free, appointment, appointments, wir, ihr, ihre, ihnen, seit, mit, nach, votre, vos,
 nous, notre, depuis, pour, sur, nuestro, nuestra, desde, para, todo, todos, sua, seu, você, nosso, em geral,
 vostro, tuo, uw, jouw, sinds, twój, dla, için, namah, namaha`);
 

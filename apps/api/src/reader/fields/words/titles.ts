@@ -27,7 +27,7 @@ minister, consul, attache, mayor, councillor, senator, governor, pastor, chaplai
 receptionist, concierge, dispatcher, generalist, spokesperson, tester, drafter, draughtsman`;
 
 const GERMANIC = `
-*leiter, *leiterin, *leitung, *führer, *führerin, *führung, *inhaber, *inhaberin, *vorstand, vorstands,
+*leiter, *leiterin, *leitung, *führer, *führerin, *führung, *inhaber, *inhaberin, inh, *vorstand, vorstands,
 vorstandes, *vorsitzender, *vorsitzende, gesellschafter, gesellschafterin, prokurist, prokuristin,
 *gründer, *gründerin, *direktor, *direktorin, *managerin, *berater, *beraterin, *ingenieur,
 *ingenieurin, *entwickler, *entwicklerin, *referent, *referentin, *assistent, *assistentin, assistenz,
@@ -51,7 +51,7 @@ technicien, technicienne, assistante, attachée, associé, associée, avocat, av
 chirurgien, dentiste, pharmacien, infirmière, *thérapeute, ostéopathe, architecte, développeur,
 graphiste, photographe, comptable, acheteur, acheteuse, professeur, chercheur, maître de conférences,
 secrétaire, coordinateur, coordinatrice, délégué, déléguée, dirigeant, gestionnaire, courtier,
-formateur, analyste, technico commercial, directora, subdirector, *gerente, jefe, jefa, presidenta,
+formateur, artisan, analyste, technico commercial, directora, subdirector, *gerente, jefe, jefa, presidenta,
 vicepresidente, fundador, fundadora, cofundador, socio, socia, propietario, propietaria, encargado,
 encargada, coordinador, coordinadora, ejecutivo, ejecutiva, asesor, asesora, consultor, consultora,
 ingeniero, ingeniera, arquitecto, arquitecta, abogado, abogada, contador, contadora, analista,
@@ -119,13 +119,15 @@ compliance, regulatory, risk, creative, art, graphic, design, brand, web, clinic
 training, administration, admin, management, maintenance, investment, enterprise, solutions, growth,
 vertrieb, verkauf, einkauf, entwicklung, außendienst, technischer, kaufmännischer, geschäftsführender,
 ventes, achats, commerciale, adjoint, adjointe, ventas, compras, vendas, comercial, geral, vendite,
-acquisti, generale, verkoop, inkoop, sprzedaży, ds, satış, pazarlama, genel`);
+acquisti, generale, verkoop, inkoop, sprzedaży, ds, satış, pazarlama, genel, 副, 总, 總,
+高级, 高級, 资深, 資深, 首席, 执行, 執行, 区域, 销售, 銷售, 业务, 業務, 市场, 行銷, 项目, 專案, 产品, 產品, 技术, 技術, 采购,
+採購, 财务, 財務, 客户, 外贸, 运营, 営業, 企画, 開発, 総務, 영업, 마케팅`);
 
 /** Words that name a part of an organisation. */
 export const DEPARTMENT_WORDS = new WordList(`
 department, dept, division, div, section, business unit, team, faculty, directorate, office of,
 *abteilung, fachbereich, geschäftsbereich, fakultät, lehrstuhl, département, direction, faculté,
-departamento, depto, facultad, gerencia, dipartimento, ufficio, facoltà, afdeling, avdelning, dział,
+departamento, depto, dpto, facultad, gerencia, dipartimento, ufficio, facoltà, afdeling, avdelning, dział,
 wydział, katedra, fakulta, oddělení, bölümü, fakültesi, müdürlüğü, departmanı, jabatan, bahagian,
 fakultas, fakulti, khoa`);
 
