@@ -40,29 +40,34 @@ export function useUploads() {
     return () => files.forEach(stop);
   }, []);
 
+  const show = (url: string, upload: Upload) => setByUrl((all) => ({ ...all, [url]: upload }));
+
+  function post(id: string, { uri, stopper }: Unsent, onProgress: (shareSent: number) => void) {
+    const request = { uri, fields: { id }, signal: stopper.signal, onProgress };
+    const shape = z.object({ id: z.literal(id) });
+    return api.sendWith(
+      '/media',
+      (url, headers) => documents.upload({ ...request, url, headers }),
+      shape,
+    );
+  }
+
   async function attempt(url: string, file: Unsent) {
-    const { uri, stopper } = file;
-    const show = (upload: Upload) => setByUrl((all) => ({ ...all, [url]: upload }));
-    const onProgress = (shareSent: number) => show({ uri, state: 'sending', shareSent });
-    const request = { uri, fields: { id: mediaIdOf(url) }, signal: stopper.signal, onProgress };
-    onProgress(0);
+    const { uri } = file;
+    const showProgress = (shareSent: number) => show(url, { uri, state: 'sending', shareSent });
+    showProgress(0);
     try {
-      await api.sendWith(
-        '/media',
-        (url, headers) => documents.upload({ ...request, url, headers }),
-        z.object({ url: z.literal(url) }),
-      );
+      await post(mediaIdOf(url), file, showProgress);
       unsent.current.delete(url);
-      show({ uri, state: 'sent' });
+      show(url, { uri, state: 'sent' });
     } catch (error) {
-      if (stopper.signal.aborted) return;
-      const mayPass = hasCode(error, 'OFFLINE', 'BUSY', 'RATE_LIMITED', 'UNAVAILABLE');
-      show(
-        mayPass
-          ? { uri, state: 'waiting' }
-          : { uri, state: 'refused', reason: errorMessage(error) },
-      );
-      if (mayPass) file.retryTimer = setTimeout(() => start(url, file), RETRY_AFTER_MS);
+      if (file.stopper.signal.aborted) return;
+      if (hasCode(error, 'OFFLINE', 'BUSY', 'RATE_LIMITED', 'UNAVAILABLE')) {
+        show(url, { uri, state: 'waiting' });
+        file.retryTimer = setTimeout(() => start(url, file), RETRY_AFTER_MS);
+      } else {
+        show(url, { uri, state: 'refused', reason: errorMessage(error) });
+      }
       throw error;
     }
   }
