@@ -2,7 +2,7 @@ import type { TextLine } from '../textLine';
 import type { Box, Phrase } from './phrase';
 import { startsWithCapital } from './scripts';
 import { splitWords } from './wordList';
-import { isGivenName } from './words/dictionary';
+import { isEnglishWord, isGivenName } from './words/dictionary';
 import { JOB_QUALIFIERS, JOB_WORDS } from './words/titles';
 
 type Print = Pick<TextLine, 'text' | 'characterScores'>;

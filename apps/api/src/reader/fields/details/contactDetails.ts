@@ -44,5 +44,10 @@ export function readContactDetails(phrases: Phrase[], deviceRegion?: string) {
     phones: toReadPhones(phones.found, regions),
     websites: websites.found,
   };
-  return { details, phoneLines: phones.foundIn, rest: phones.rest.map(withoutClosingLabel) };
+  return {
+    details,
+    regions,
+    phoneLines: phones.foundIn,
+    rest: phones.rest.map(withoutClosingLabel),
+  };
 }
