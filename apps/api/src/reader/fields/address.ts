@@ -24,9 +24,13 @@ const EAST_ASIAN_UNITS =
 const HOUSE_NUMBER =
   /^(?:#|No\.?:? ?)?\d[\dA-Za-z/-]*,? \p{L}|\p{L}[.,]? ?\d{1,4} ?[A-Za-z]?(?:[/-]\d+)?(?:,| ?-|$)/u;
 
-const hasPostcode = ({ text }: Phrase) => POSTCODES.some((postcode) => postcode.test(text));
 const hasStreet = ({ text, words }: Phrase) =>
   STREET_WORDS.isIn(words) || /^(?:C\/|R\. )/.test(text);
+
+function hasPostcode(phrase: Phrase): boolean {
+  const afterHouseNumber = hasStreet(phrase) ? phrase.text.replace(/^\d+ /, '') : phrase.text;
+  return POSTCODES.some((postcode) => postcode.test(afterHouseNumber));
+}
 
 function isWellKnownName(text: string): boolean {
   const name = parseName(text);
@@ -70,6 +74,9 @@ function addressLikelihood(phrase: Phrase): number {
 /** A line too weak to be an address alone still belongs to one that it adjoins. */
 const COULD_BELONG = 0.17;
 
+/** Addresses past this are equally likely, so that of several offices the first is chosen. */
+const UNMISTAKABLE = 0.95;
+
 /** A line that says nothing, such as a village's name, belongs if the address goes on under it. */
 function lineUnder(address: Phrase, lines: Phrase[], phrases: Phrase[]): Phrase | undefined {
   const lower = below(address, phrases);
@@ -93,6 +100,7 @@ function startsAnother(next: Phrase, last: Phrase, address: Phrase): boolean {
   return (
     withoutLabel(next) !== next ||
     (isComplete && hasDigit(next.text)) ||
+    [last, next].every((line) => line.isRemnant && hasStreet(line)) ||
     hasEastAsian(next.text) !== hasEastAsian(last.text)
   );
 }
@@ -120,10 +128,11 @@ export function addressCandidates(phrases: Phrase[]): Candidate[] {
     // A town above an address is the heading of that office.
     addresses.push(PLACES.covers(line.words) ? line : addressFrom(line, lines, phrases));
   }
-  return addresses.map((phrase) => ({ phrase, likelihood: addressLikelihood(phrase) }));
+  return addresses.map((phrase) => ({
+    phrase,
+    likelihood: Math.min(addressLikelihood(phrase), UNMISTAKABLE),
+  }));
 }
 
 export const addressText = (phrase: Phrase) =>
-  withoutLabel(phrase)
-    .text.replace(/^[T7テ干] ?(?=\d{3}-\d{4} ?\p{sc=Han})/u, '〒')
-    .replace(/(?<=\b[A-Z]{1,2}\d\d? )O(?=[A-Z]{2}\b)/, '0');
+  withoutLabel(phrase).text.replace(/^[T7テ干] ?(?=\d{3}-\d{4} ?\p{sc=Han})/u, '〒');

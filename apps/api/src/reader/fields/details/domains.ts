@@ -6,7 +6,7 @@ const FAMILIAR_ENDING = /^(?:com|net|org|edu|gov|info|biz)$/;
 
 /** Labels and dots, with the stray spaces and commas that the recogniser puts beside a dot. */
 export const PRINTED_DOMAIN =
-  /[\p{sc=Latin}\d][\p{sc=Latin}\d-]*(?:(?:\.|(?: \. ?|[., ] ?)(?=(?:com|net|org|edu|gov|co\.[a-z]{2})\b)|(?: \.|\. |,)(?=[a-z]{2}$))[\p{sc=Latin}\d-]+)*/u
+  /[\p{sc=Latin}\d][\p{sc=Latin}\d-]*(?:(?:\.|(?: \. ?|[., ] ?)(?=(?:com|net|org|edu|gov|co\. ?[a-z]{2})\b)|(?: \.|\. |,)(?=[a-z]{2}$))[\p{sc=Latin}\d-]+)*/u
     .source;
 
 export const endingOf = (domain: string) => domain.slice(domain.lastIndexOf('.') + 1);

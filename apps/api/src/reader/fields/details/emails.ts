@@ -4,8 +4,7 @@ import { below } from '../layout';
 import { joinPhrases, slicePhrase, stretchOf, without, type Phrase, type Stretch } from '../phrase';
 import { PRINTED_DOMAIN, hasRealEnding, isBelievable, repairDomain } from './domains';
 
-const MAILBOX =
-  /[\p{sc=Latin}\d](?:[\p{sc=Latin}\d._+'-]|(?<=\w{2}[._])(?<!mail\.|\d\.) | (?=[._]\w))*/u;
+const MAILBOX = /[\p{sc=Latin}\d](?:[\p{sc=Latin}\d._+'-]|(?<=_) | (?=[._]\w))*/u;
 const AT_SIGN = / ?(?:@|[([]at[)\]]|(?<=\w)©(?=\w)) ?/;
 const EMAIL = new RegExp(`(${MAILBOX.source})${AT_SIGN.source}(${PRINTED_DOMAIN})`, 'giu');
 

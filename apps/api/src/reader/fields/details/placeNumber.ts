@@ -42,8 +42,11 @@ export function withAreaCodeOf(earlier: string[], number: string): string | unde
     .find(isInUse);
 }
 
-/** A guess at a number in use nowhere: it ends in a range of lines, or its plus was read as a 4. */
+/** A guess at a number in use nowhere: it ends in a range of lines, or has a 0 or 4 for its plus. */
 export function placeMisreadNumber(number: string, regions: string[]): string | undefined {
-  const guess = number.replace(/(?<=\d{4}) ?-\d\d?$/, '').replace(/^4(?=\d\d\D(?:\D*\d){9})/, '+');
+  const guess = number
+    .replace(/(?<=\d{4}) ?-\d\d?$/, '')
+    .replace(/^0(?=(?:\D*\d){12})/, '')
+    .replace(/^4(?=\d\d\D(?:\D*\d){9})/, '+');
   return placeNumber(guess, regions);
 }

@@ -1,5 +1,6 @@
 import { normaliseWebsite, shortWebsite, type ReadValue } from '@cardhaul/domain';
 import { DOUBTFUL, legibilityOf } from '../evidence';
+import { hasJobWord, hasLegalForm } from '../kinds';
 import { slicePhrase, stretchOf, type Phrase, type Stretch } from '../phrase';
 import { isAllCapitals } from '../scripts';
 import { splitWords } from '../wordList';
@@ -28,7 +29,9 @@ export const hostOf = (website: string) => shortWebsite(website).replace(/\/.*/,
 function isBareDomain(printed: string, phrase: Phrase): boolean {
   const domain = printed.toLowerCase();
   if (!hasRealEnding(domain) || !/[a-z].|.[a-z]/.test(ownerOf(domain))) return false;
-  if (hasFamiliarEnding(domain)) return true;
+  // "Shop.com, Inc." is a company, and "ASP.NET Developer" a title.
+  if (hasFamiliarEnding(domain))
+    return printed === domain || !(hasLegalForm(phrase) || hasJobWord(phrase));
   const otherWords = CONTACT_LABELS.removeFrom(splitWords(phrase.text.replace(printed, '')));
   const standsAlone = otherWords.length === 0 && ownerOf(domain).length > 3;
   const hasCountryEnding = /\.[a-z]{2}$/.test(isAllCapitals(printed) ? domain : printed);
