@@ -62,7 +62,7 @@ function addressLikelihood(phrase: Phrase): number {
     commas: [text.includes(','), 1.2],
     eastAsianUnits: [eastAsianUnits >= (isNumbered ? 2 : 4), 5],
     legalForm: [hasLegalForm(phrase), isNumbered && hasStreet(phrase) ? -1 : -5],
-    person: [isWellKnownName(text), -3],
+    person: [!isNumbered && isWellKnownName(text), -3],
     businessWord: [!isNumbered && hasBusinessWord(phrase), -1.5],
     jobWord: [!isNumbered && hasJobWord(phrase), -4],
     identifier: [IDENTIFIER_LABELS.isIn(words) || ENDORSEMENT_WORDS.isIn(words), -2],

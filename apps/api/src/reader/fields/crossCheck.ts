@@ -49,8 +49,10 @@ const outlineOf = (letters: string) =>
   letters.replaceAll('rn', 'm').replaceAll('vv', 'w').replace(/[1l]/g, 'i').replaceAll('0', 'o');
 
 function isMisreadingOf(word: PrintedWord, { letters, legibility }: Sighting): boolean {
+  if (legibility <= word.legibility || Math.abs(letters.length - word.letters.length) > 2)
+    return false;
   const hasAccents = word.letters !== word.printed.toLowerCase();
-  if (hasAccents || legibility <= word.legibility || !/^[a-z]+$/.test(letters)) return false;
+  if (hasAccents || !/^[a-z]+$/.test(letters)) return false;
   if (outlineOf(word.letters) === outlineOf(letters)) return true;
   // Neither "jsmith" beside "Smith" nor "mueller" beside "Muller" is a slip.
   const [own, other] = [plainLetters(word.letters), plainLetters(letters)];

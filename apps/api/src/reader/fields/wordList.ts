@@ -19,13 +19,15 @@ type Span = { start: number; end: number };
  */
 export class WordList {
   private readonly entries: Set<string>;
-  private readonly endings: string[];
+  private readonly endings?: RegExp;
   private readonly longest: number;
+  private readonly remembered = new WeakMap<string[], Span[]>();
 
   constructor(text: string) {
     const entries = text.split(/\s*[,\n]\s*/).filter(Boolean);
     this.entries = new Set(entries.map(squash));
-    this.endings = entries.filter((entry) => entry.startsWith('*')).map(squash);
+    const endings = entries.filter((entry) => entry.startsWith('*')).map(squash);
+    if (endings.length > 0) this.endings = new RegExp(`(?:${endings.join('|')})$`);
     this.longest = Math.max(...entries.map((entry) => entry.length));
   }
 
@@ -57,15 +59,19 @@ export class WordList {
     );
   }
 
-  /** The longest entry that starts at each word. */
+  /** The longest entry that starts at each word. Many rules ask about the same phrase. */
   spansIn(words: string[]): Span[] {
-    return words
-      .map((_, start) => ({ start, end: this.endOfEntryAt(words, start) }))
-      .filter(({ start, end }) => end > start);
+    const spans =
+      this.remembered.get(words) ??
+      words
+        .map((_, start) => ({ start, end: this.endOfEntryAt(words, start) }))
+        .filter(({ start, end }) => end > start);
+    this.remembered.set(words, spans);
+    return spans;
   }
 
   private endOfEntryAt(words: string[], start: number): number {
-    let end = this.endings.some((ending) => words[start]?.endsWith(ending)) ? start + 1 : start;
+    let end = this.endings?.test(words[start] ?? '') ? start + 1 : start;
     let letters = '';
     for (let index = start; index < words.length && letters.length < this.longest; index++) {
       letters += words[index];

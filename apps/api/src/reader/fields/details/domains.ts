@@ -17,7 +17,7 @@ export const hasRealEnding = (domain: string) =>
   domain.includes('.') && parse(domain).isIcann === true;
 
 export const isPrintedTwice = (domain: string, phrases: Phrase[]) =>
-  /\w{3}\.\w/.test(domain) &&
+  /[\w-]{3}\.\w/.test(domain) &&
   phrases.flatMap(({ text }) => text.toLowerCase().split(domain).slice(1)).length > 1;
 
 /** An ending that does not exist is a misreading, unless it was read the same way twice. */

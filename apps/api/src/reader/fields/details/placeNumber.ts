@@ -11,6 +11,9 @@ export const isMobileNumber = (number: string) => parseNumber(number)?.getType()
 /** Too short to hold an area code, and without the 0 that would begin one. */
 const looksLocal = (number: string) => /^[1-9]/.test(number) && phoneDigits(number).length <= 9;
 
+const asInternational = (number: string) =>
+  normalisePhone(`+${phoneDigits(number.replace('(0)', '')).replace(/^00/, '')}`);
+
 function asNational(number: string, region: string): string | null {
   const placed = normalisePhone(phoneDigits(number), region);
   const lacksAreaCode =
@@ -20,14 +23,11 @@ function asNational(number: string, region: string): string | null {
 
 /** The stored form: by its prefix, else in the likeliest region, else by a code without a plus. */
 export function placeNumber(number: string, regions: string[]): string | undefined {
-  const international = normalisePhone(
-    `+${phoneDigits(number.replace('(0)', '')).replace(/^00/, '')}`,
-  );
-  if (/^[( ]*(?:\+|00)/.test(number)) return [international].find(isInUse);
+  if (/^[( ]*(?:\+|00)/.test(number)) return [asInternational(number)].find(isInUse);
 
   const readings = regions.map((region) => asNational(number, region));
   const startsWithCode = /^\(?[1-9]\d{0,2}\D/.test(number) && phoneDigits(number).length > 10;
-  return [...readings, startsWithCode ? international : null].find(isInUse);
+  return [...readings, startsWithCode ? asInternational(number) : null].find(isInUse);
 }
 
 /** A local number shares the area code of one printed before it. */
