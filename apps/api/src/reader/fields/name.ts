@@ -16,7 +16,13 @@ import { parseName } from './names/parseName';
 import type { PersonName } from './names/personName';
 import { sharesPrint, type Phrase } from './phrase';
 import { hasEastAsian } from './scripts';
-import { brandSpells, mailboxHasInitials, mailboxSpells, spacedLikeMailbox } from './spelling';
+import {
+  brandSpells,
+  mailboxHasInitials,
+  mailboxSpells,
+  mailboxSpellsInFull,
+  spacedLikeMailbox,
+} from './spelling';
 import { isEnglishWord, isGivenName } from './words/dictionary';
 import { FAMILY_NAMES } from './words/familyNames';
 import { NAME_PARTICLES } from './words/people';
@@ -24,9 +30,12 @@ import { JOB_QUALIFIERS } from './words/titles';
 
 export type NameCandidate = Candidate & { name: PersonName };
 
-function wordEvidence(phrase: Phrase, name: PersonName): Evidence {
+function wordEvidence(phrase: Phrase, name: PersonName, { mailboxes }: Card): Evidence {
   // Initials can spell anything, and Dean Carpenter is neither a dean nor a carpenter.
-  const isBeyondDoubt = name.hasKnownGivenName && name.hasKnownFamilyName;
+  const isBeyondDoubt =
+    name.hasKnownGivenName &&
+    (name.hasKnownFamilyName ||
+      mailboxes.some((mailbox) => mailboxSpellsInFull(mailbox, name.words)));
   const words = isBeyondDoubt ? name.words.slice(1, -1) : name.words;
   const named = { ...phrase, words: words.filter((word) => !/^[a-z]$/.test(word)) };
   const ordinaryWords = FAMILY_NAMES.removeFrom(NAME_PARTICLES.removeFrom(words)).filter(
@@ -132,7 +141,7 @@ export function nameCandidates(card: Card, company?: Phrase): NameCandidate[] {
       const name = parseName(spacedLikeMailbox(phrase.text, [...mailboxes, ...freeMailboxes]));
       if (!name) return [];
       const likelihood = likelihoodOf(-2.3, {
-        ...wordEvidence(phrase, name),
+        ...wordEvidence(phrase, name, card),
         ...layoutEvidence(phrase, card),
         ...agreementEvidence(phrase, name, card, company),
       });

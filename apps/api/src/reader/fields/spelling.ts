@@ -28,7 +28,7 @@ export function mailboxSpells(mailbox: string, nameWords: string[]): boolean {
   return (
     words.some(explains) ||
     (letters.length >= 3 && words.some((word) => word.startsWith(letters))) ||
-    (words.length > 1 && usualMailboxes(words).some((usual) => areNearlyEqual(usual, letters)))
+    mailboxSpellsInFull(mailbox, nameWords)
   );
 }
 
@@ -44,10 +44,14 @@ export function mailboxHasInitials(mailbox: string, nameWords: string[]): boolea
   );
 }
 
-/** The mailboxes that companies most often make of a name, without their dots. */
-export function usualMailboxes(nameWords: string[]): string[] {
+/** In one of the ways that companies most often make a mailbox of a whole name. */
+export function mailboxSpellsInFull(mailbox: string, nameWords: string[]): boolean {
   const [first = '', last = ''] = [nameWords[0], nameWords.at(-1)];
-  return [nameWords.join(''), first + last, last + first, first.charAt(0) + last];
+  const usual = [nameWords.join(''), first + last, last + first, first.charAt(0) + last];
+  return (
+    nameWords.length > 1 &&
+    usual.some((spelling) => areNearlyEqual(plainLetters(spelling), plainLetters(mailbox)))
+  );
 }
 
 /** Whether the brand is all of the words, as "acmetools" is of Acme Tools. */

@@ -65,7 +65,7 @@ function titleLikelihood(
     ],
     degrees: [!namesJob && DEGREES.begins(words), -3],
     place: [!namesJob && isPlace(phrase), -3],
-    slogan: [isSlogan(phrase), -2.5],
+    slogan: [isSlogan(phrase), JOB_WORDS.begins(words) || JOB_WORDS.ends(words) ? -2.5 : -4.5],
     list: [isList(phrase), -1],
     digits: [hasDigit(text), -1.5],
     tooShort: [!namesJob && countLetters(text) < 5, -2],

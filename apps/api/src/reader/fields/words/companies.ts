@@ -24,7 +24,7 @@ export const ORGANISATION_WORDS = new WordList(`
 laboratories, laboratory, *studio, studios, works, mills, factory, traders, *university, college,
 institute, institution, school, academy, polytechnic, *hospital, hospitals, *clinic, centre, center,
 foundation, association, society, federation, council, chamber, chambers, commission, authority,
-ministry, embassy, consulate, bureau, trust, fund, union, alliance, cooperative, *bank, church, museum,
+ministry, embassy, consulate, bureau, trust, fund, union, alliance, cooperative, bank, volksbank, raiffeisenbank, church, museum,
 library, gallery, club, hotel, hotels, resort, resorts, inn, restaurant, cafe, bistro, grill, bakery,
 brewery, winery, salon, boutique, shop, store, stores, mart, emporium, pharmacy, garage, farm, farms,
 airlines, airways, motors, law office, law offices, establishment, city of, county of, state of,
