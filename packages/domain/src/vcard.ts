@@ -28,7 +28,7 @@ function foldLine(line: string): string {
   let folded = '';
   let bytesInPart = 0;
   for (const character of line) {
-    const bytes = encoder.encode(character).length;
+    const bytes = character < '\u0080' ? 1 : encoder.encode(character).length;
     if (bytesInPart + bytes > LINE_BYTES) {
       folded += '\r\n ';
       bytesInPart = 1;

@@ -38,12 +38,14 @@ export function CameraStage({ capture, ...viewfinder }: Props) {
 
   return (
     <View style={styles.stage}>
-      <camera.Viewfinder
-        {...viewfinder}
-        ref={shutter}
-        onReady={() => setReady(true)}
-        onCode={see}
-      />
+      <View style={styles.viewfinder}>
+        <camera.Viewfinder
+          {...viewfinder}
+          ref={shutter}
+          onReady={() => setReady(true)}
+          onCode={see}
+        />
+      </View>
       <CaptureFiling capture={capture} />
       <CardOutline hint={hintFor(capture, code)} highlighted={code !== null} />
       <View style={styles.choices}>
@@ -75,6 +77,8 @@ export function CameraStage({ capture, ...viewfinder }: Props) {
 const stylesFor = ({ colours }: Theme) =>
   StyleSheet.create({
     stage: { flex: 1, overflow: 'hidden', backgroundColor: colours.black },
+    // The controls push the outline up. The picture follows, so that the card is in its middle.
+    viewfinder: { position: 'absolute', top: -124, right: 0, bottom: 0, left: 0 },
     // Room for both rows, so that the outline stays put between one card and the next.
     choices: {
       minHeight: 2 * sizes.target,
