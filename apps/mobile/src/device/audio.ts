@@ -1,7 +1,6 @@
 import { LIMITS } from '@cardhaul/domain';
 import {
   AudioModule,
-  PermissionStatus,
   RecordingPresets,
   createAudioPlayer,
   getRecordingPermissionsAsync,
@@ -71,6 +70,7 @@ async function record(listener: RecordingListener): Promise<Recorder> {
       await recorder.stop();
       const { uri } = recorder;
       recorder.release();
+      void setRecordingAllowed(false);
       if (!uri) throw new Error('The recorder left no file.');
       return uri;
     },
@@ -100,8 +100,8 @@ function play(source: AudioSource, listener: PlaybackListener): Player {
 }
 
 export const phoneAudio: Audio = {
-  isMicrophoneDenied: async () =>
-    (await getRecordingPermissionsAsync()).status === PermissionStatus.DENIED,
+  // Not `status`, which also says denied once Android's "Only this time" has run out.
+  isMicrophoneDenied: async () => !(await getRecordingPermissionsAsync()).canAskAgain,
   askForMicrophone: async () => (await requestRecordingPermissionsAsync()).granted,
   record,
   play,

@@ -154,3 +154,19 @@ test('a viewer can neither add nor select contacts', async () => {
   await screen.findByText('Ann Lee');
   expect(screen.queryByLabelText(/^(Add contact|Select contacts)$/)).not.toBeOnTheScreen();
 });
+
+test('each selected contact is given a follow-up task', async () => {
+  const { member, ann, zoe } = await teamWithContacts();
+  await openApp(member);
+
+  await press('Select contacts');
+  await press(/Ann Lee/);
+  await press(/Zoe Park/);
+  await press('Follow up');
+  await type('Title', 'Send the brochure');
+  await press('Save 2 tasks');
+
+  const contactsWithTasks = async () =>
+    new Set((await member.list('tasks')).map((task) => task.contact_id));
+  await waitFor(async () => expect(await contactsWithTasks()).toEqual(new Set([ann.id, zoe.id])));
+});

@@ -75,6 +75,7 @@ test('a discarded recording is not saved', async () => {
 
 test('playing a voice note pauses the one that was playing', async () => {
   const { phone } = await memberRecording(7);
+  phone.goOffline();
   await press('Save voice note');
   await speak(phone, 9);
   await press('Save voice note');
@@ -84,6 +85,20 @@ test('playing a voice note pauses the one that was playing', async () => {
   await press('Play voice note');
 
   expect(screen.getAllByLabelText('Pause voice note')).toHaveLength(1);
+});
+
+test('a voice note that is sent just as it starts playing carries on from the server', async () => {
+  const { phone } = await memberRecording(7);
+  phone.goOffline();
+  await press('Save voice note');
+  await press('Play voice note');
+  await act(async () => phone.goOnline());
+  await waitFor(() => expect(phone.files.names().join()).not.toContain('.m4a'));
+  phone.audio.heard = null;
+
+  await act(async () => phone.audio.playing.onFailed());
+
+  await waitFor(() => expect(phone.audio.heard?.equals(phone.audio.sound)).toBe(true));
 });
 
 test('with the microphone denied, the record button is disabled and says why', async () => {

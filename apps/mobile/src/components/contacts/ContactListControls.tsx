@@ -64,7 +64,7 @@ export function ContactListControls({ list }: Props) {
           icon="swap-vertical"
           label={list.order === 'name' ? 'Name' : 'Recent'}
           spokenLabel={`Sort by ${otherOrder}`}
-          onPress={() => list.setOrder(otherOrder)}
+          onPress={() => void list.setOrder(otherOrder)}
         />
       </ScrollView>
     </View>

@@ -4,7 +4,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
 import { formatMoment } from '../../lib/dates';
 import { spacing } from '../../theme';
-import { Text } from '../Text';
+import { EmptyState } from '../EmptyState';
 import { NoteCard } from './NoteCard';
 
 type Props = { notes: Note[] };
@@ -14,16 +14,15 @@ export function NoteTimeline({ notes }: Props) {
   const now = useNow();
   if (notes.length === 0) {
     return (
-      <View style={styles.empty}>
-        <Text variant="strong" centred>
-          No notes yet
-        </Text>
-        <Text variant="detail" colour="mutedText" centred>
-          {canWrite(role)
+      <EmptyState
+        icon="chatbubble-ellipses-outline"
+        title="No notes yet"
+        message={
+          canWrite(role)
             ? "Type or record what you talked about while it's fresh."
-            : "Your teammates' notes appear here."}
-        </Text>
-      </View>
+            : "Your teammates' notes appear here."
+        }
+      />
     );
   }
   return (
@@ -36,6 +35,5 @@ export function NoteTimeline({ notes }: Props) {
 }
 
 const styles = StyleSheet.create({
-  empty: { gap: spacing.xs, padding: spacing.xl },
   notes: { gap: spacing.md },
 });
