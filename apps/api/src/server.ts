@@ -3,6 +3,7 @@ import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { AppContext } from './context';
 import { startHub } from './hub/hub';
+import { messageOf } from './lib/errors';
 import { prepareMediaFolder } from './services/mediaFiles';
 
 // Longer than a proxy's usual 60 s, so that it never reuses a connection that we are closing.
@@ -24,7 +25,9 @@ export async function startServer(
     app,
   );
   const hub = await startHub(context, httpServer);
-  await once(httpServer.listen(config.port, config.host), 'listening');
+  await once(httpServer.listen(config.port, config.host), 'listening').catch((cause: unknown) => {
+    throw new Error(`Cannot listen at HOST and PORT: ${messageOf(cause)}`, { cause });
+  });
   const { port } = httpServer.address() as AddressInfo;
   logger.info({ host: config.host, port }, 'Listening');
 

@@ -8,7 +8,9 @@ import sharp from 'sharp';
 import { clearExpired } from '../src/jobs/housekeeping';
 import { createLogger } from '../src/lib/logger';
 import { BLANK_PHOTO } from './support/cannedPhoto';
+import { eventually } from './support/eventually';
 import { assertRefused } from './support/refusals';
+import { beginUpload } from './support/slowUpload';
 import { useTestApi } from './support/testApi';
 
 const api = useTestApi({ logger: createLogger('silent') });
@@ -138,6 +140,19 @@ describe('an upload is refused', () => {
       assertRefused(response, 413, 'TOO_LARGE', new RegExp(name.split(' over ')[1]));
     });
   }
+});
+
+describe('a user with 200 MB of uploads under way', () => {
+  it('is refused one more, until the others have ended', async () => {
+    const member = await newMember();
+    // An upload that does not state its length counts as 20 MB.
+    const begun = Array.from({ length: 11 }, () => beginUpload(api.url, member.token));
+    const uploads = await Promise.all(begun);
+    assert.equal(await Promise.race(uploads.map((upload) => upload.status)), 429);
+
+    for (const upload of uploads) upload.abandon();
+    assert.ok(await eventually(async () => (await member.upload(pdf())).ok));
+  });
 });
 
 describe('a full media disk', () => {

@@ -81,10 +81,16 @@ describe('a scan that is sent again', () => {
 });
 
 describe('a scan that cannot be read', () => {
-  for (const reason of ['no-text', 'bad-image', 'timeout', 'crashed']) {
+  const causes = {
+    'no-text': /No text/,
+    'bad-image': /damaged/,
+    timeout: /too long/,
+    crashed: /stopped/,
+  };
+  for (const [reason, cause] of Object.entries(causes)) {
     it(`is unreadable when the reader reports ${reason}`, async () => {
       const response = await (await newMember()).extract(failingPhoto(reason));
-      assertRefused(response, 422, 'UNREADABLE', /Couldn't read this card/);
+      assertRefused(response, 422, 'UNREADABLE', cause);
     });
   }
 

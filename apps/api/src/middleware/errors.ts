@@ -8,9 +8,12 @@ import { ApiError, httpStatusOf, notFound, systemCodeOf } from '../lib/errors';
 // The media disk's two codes, then PostgreSQL's.
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
 
+/** The schemas word their own messages, except for a value that should have been an object. */
 function describeInvalid({ issues: [issue] }: ZodError): string {
-  const isWrongShape = !issue || (issue.code === 'invalid_type' && issue.expected === 'object');
-  return isWrongShape ? 'Send the details as a JSON object.' : issue.message;
+  const isNoObject = issue?.code === 'invalid_type' && issue.expected === 'object';
+  if (issue && !isNoObject) return issue.message;
+  const list = issue?.path[0];
+  return `Send ${list ? `each of "${String(list)}"` : 'the details'} as a JSON object.`;
 }
 
 function toApiError(error: unknown): ApiError {

@@ -28,7 +28,7 @@ export function mediaRouter(context: AppContext): Router {
     return media;
   }
 
-  router.post('/media', limitUploads(), async (request, response) => {
+  router.post('/media', ...limitUploads(), async (request, response) => {
     const caller = requireRole(request, canWrite);
     const { file } = await receiveUpload(request, response, UPLOAD);
     if (!file) throw new ApiError('INVALID', 'Send the file in a form field named "file".');

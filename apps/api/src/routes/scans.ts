@@ -3,6 +3,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../context';
 import { ApiError } from '../lib/errors';
+import { limitUploads } from '../middleware/rateLimits';
 import { requireRole } from '../middleware/role';
 import { receiveUpload } from '../middleware/upload';
 import { extractScan } from '../services/scans';
@@ -26,7 +27,7 @@ const scanFieldsSchema = z.object({
 export function scansRouter(context: AppContext): Router {
   const router = Router();
 
-  router.post('/scans/:id/extract', async (request, response) => {
+  router.post('/scans/:id/extract', ...limitUploads(), async (request, response) => {
     const caller = requireRole(request, canWrite);
     const scanId = idSchema.parse(request.params.id);
     const { front, back } = await receiveUpload(request, response, UPLOAD);

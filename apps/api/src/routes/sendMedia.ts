@@ -27,5 +27,5 @@ export async function sendMedia(
   if (status === 404) throw notFound('file');
   if (status >= 500) throw error;
   // A range or a condition that the file does not meet.
-  response.status(status).end();
+  response.status(status).set('Cache-Control', 'no-store').end();
 }

@@ -50,6 +50,9 @@ export function removeMember(context: AppContext, caller: Caller, userId: string
   });
 }
 
+// A phone's keyboard changes case and curls quotes by itself.
+const asTyped = (name: string) => foldText(name).replace(/['"‘’“”]/g, '');
+
 export async function deleteTeam(
   context: AppContext,
   caller: Caller,
@@ -57,7 +60,7 @@ export async function deleteTeam(
 ): Promise<void> {
   await writeAsMember(context, caller, async ({ db, teamId, changed }) => {
     const { name } = await getTeam(db, teamId);
-    if (foldText(typedName) !== foldText(name)) {
+    if (asTyped(typedName) !== asTyped(name)) {
       throw new ApiError('INVALID', "That isn't the team's name.");
     }
     const userIds = await listActiveUserIds(db, teamId);

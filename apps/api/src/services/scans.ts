@@ -36,7 +36,7 @@ async function readCard({ reader, logger }: AppContext, card: CardToRead): Promi
     if (reason === 'crashed' || reason === 'timeout') {
       logger.error({ err: error }, 'The reader failed');
     }
-    throw new ApiError('UNREADABLE', `Couldn't read this card. ${WHY_UNREADABLE[reason]}`);
+    throw new ApiError('UNREADABLE', WHY_UNREADABLE[reason]);
   }
 }
 

@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { request } from 'node:http';
 import { after, before, describe, it } from 'node:test';
 import { createDatabase } from '../../dev/database';
 import { drawCard } from '../../dev/drawCard';
@@ -10,6 +8,7 @@ import { createClient } from '../support/client';
 import { eventually } from '../support/eventually';
 import { newEmail } from '../support/people';
 import { assertRefused } from '../support/refusals';
+import { beginUpload } from '../support/slowUpload';
 import { newTestSettings, removeTestData } from '../support/testContext';
 import { build, runBuiltServer, startBuiltServer, startMailServer } from './builtServer';
 
@@ -38,28 +37,6 @@ async function signUp(email = newEmail()) {
   const { token } = (await as().post('/auth/verify', { email, code }).expect(200)).body;
   const { body: team } = await as(token).post('/teams', { name: 'Acme' }).expect(201);
   return { email, code, token, inviteCode: team.invite_code };
-}
-
-/** Sends the first half of a PDF, once the server has begun to handle the request. */
-async function beginUpload(token, id) {
-  const part = (header) => `--edge\r\nContent-Disposition: form-data; ${header}\r\n\r\n`;
-  const upload = request(`${server.url}/media`, {
-    method: 'POST',
-    headers: {
-      Authorization: `Bearer ${token}`,
-      'Content-Type': 'multipart/form-data; boundary=edge',
-      Expect: '100-continue',
-    },
-  });
-  upload.on('error', () => {});
-  await once(upload, 'continue');
-  upload.write(`${part('name="id"')}${id}\r\n${part('name="file"; filename="a.pdf"')}%PDF-1.4`);
-  return {
-    async finish() {
-      const [response] = await once(upload.end('\r\n--edge--\r\n'), 'response');
-      return response.resume().statusCode;
-    },
-  };
 }
 
 async function failedStart(changes) {
@@ -106,7 +83,7 @@ describe('the built server', () => {
   it('killed during an upload, keeps what it acknowledged and takes that upload again', async () => {
     const [{ token }, id] = [await signUp(), randomUUID()];
     const { body: acknowledged } = await as(token).upload(BLANK_PHOTO).expect(201);
-    await beginUpload(token, id);
+    await beginUpload(server.url, token, id);
     server.child.kill('SIGKILL');
 
     server = await startBuiltServer(settings);
@@ -115,7 +92,7 @@ describe('the built server', () => {
   });
 
   it('finishes a request that is under way at SIGTERM, and then exits cleanly', async () => {
-    const upload = await beginUpload((await signUp()).token, randomUUID());
+    const upload = await beginUpload(server.url, (await signUp()).token);
     server.child.kill('SIGTERM');
     await eventually(() => server.output.includes('Shutting down'));
     assert.deepEqual([await upload.finish(), await server.exited], [201, 0]);
