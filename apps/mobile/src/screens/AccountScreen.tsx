@@ -1,5 +1,6 @@
 import { profileSchema } from '@cardhaul/domain';
 import { useState } from 'react';
+import { Button } from '../components/Button';
 import { Field } from '../components/Field';
 import { FormScreen } from '../components/FormScreen';
 import { Row } from '../components/Row';
@@ -49,14 +50,18 @@ export function AccountScreen() {
       </Field>
       <RowGroup title="Signing in">
         <Row icon="mail-outline" label="Email" detail={user.email} />
-        <Row
-          icon="log-out-outline"
-          label="Sign out"
-          disabled={signOut.pending}
-          onPress={signOut.run}
-        />
       </RowGroup>
-      <RowGroup footnote="Erases your name, email and digital card. Contacts that you added stay with the team.">
+      <Button
+        variant="secondary"
+        icon="log-out-outline"
+        label="Sign out"
+        busy={signOut.pending}
+        onPress={signOut.run}
+      />
+      <RowGroup
+        title="Your data"
+        footnote="Erases your name, email and digital card. Contacts that you added stay with the team."
+      >
         <Row
           icon="trash-outline"
           label="Delete account"

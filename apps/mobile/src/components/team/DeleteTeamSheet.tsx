@@ -22,7 +22,8 @@ export function DeleteTeamSheet({ onDeleted, ...sheet }: Props) {
 // Lives only while the sheet is open, so that the name has to be typed afresh each time.
 function Confirmation({ onDeleted }: Pick<Props, 'onDeleted'>) {
   const { team } = useMembership();
-  const contacts = plural(useRecords('contacts').length, 'contact');
+  const contactCount = useRecords('contacts').length;
+  const contacts = contactCount > 1 ? plural(contactCount, 'contact') : 'contacts';
   const { deleteTeam } = useTeamChanges();
   const form = useForm({ defaultValues: { name: '' } });
   const deletion = useSubmit(form, 'name', async ({ name }) => {

@@ -25,7 +25,7 @@ export function MemberRow({ member, isYou, busy, onPress }: Props) {
       <Avatar name={name} />
       <View style={styles.words}>
         <View style={styles.heading}>
-          <Text variant="strong" numberOfLines={2} style={styles.name}>
+          <Text variant="strong" style={styles.name}>
             {isYou ? `${name} (you)` : name}
           </Text>
           <Standing member={member} />

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useAfterSheet } from '../../hooks/useAfterSheet';
 import type { MemberActions } from '../../hooks/useMemberActions';
 import { ROLE_NAMES } from '../../lib/members';
-import { Divider } from '../Divider';
 import { Sheet, type SheetProps } from '../Sheet';
 import { SheetRow } from '../SheetRow';
 
@@ -13,9 +12,9 @@ const ROLE_CHOICES = [
   {
     role: 'admin',
     icon: 'shield-checkmark-outline',
-    detail: 'Also manages people, the directory and the booth',
+    detail: 'Edits, and manages the team',
   },
-  { role: 'member', icon: 'scan-outline', detail: 'Scans cards, and edits contacts and tasks' },
+  { role: 'member', icon: 'scan-outline', detail: 'Scans cards and edits contacts' },
   { role: 'viewer', icon: 'eye-outline', detail: 'Only searches and reads' },
 ] as const;
 
@@ -37,7 +36,6 @@ export function MemberSheet({ member, actions, ...sheet }: Props) {
               />
             ))}
           </View>
-          <Divider />
           <SheetRow
             icon="person-remove-outline"
             label="Remove from team"

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
+import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { FormTextField } from '../FormTextField';
 
@@ -42,8 +43,20 @@ export function NameForm({ savedName, schema, onSave, ...field }: Props) {
       returnKeyType="done"
       onSubmitEditing={isDirty ? () => save.run() : undefined}
       accessory={
-        isDirty && <Button variant="plain" label="Save" busy={save.pending} onPress={save.run} />
+        isDirty && (
+          <Button
+            variant="plain"
+            label="Save"
+            busy={save.pending}
+            onPress={save.run}
+            style={styles.save}
+          />
+        )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  save: { paddingHorizontal: spacing.md },
+});
