@@ -1,13 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { SavedQueryName } from '../sync/queries';
-import { useApi } from './useApi';
 
 /** The card, the booth or the plan: opens from the phone, and is fetched again when it changes. */
 export function useSavedQuery<Data>(name: SavedQueryName) {
-  const api = useApi();
   const queryClient = useQueryClient();
-  const query = useQuery({ queryKey: [name], queryFn: () => api.get<Data>(`/${name}`) });
+  const query = useQuery<Data>({ queryKey: [name] });
 
   const setData = useCallback(
     (data: Data) => {

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { countWork } from '../lib/unsent/countWork';
 import { SessionContext } from '../state/SessionState';
 import { useProvided } from './useProvided';
@@ -8,20 +7,24 @@ export function useSession() {
   const { status, account, workspace, actions } = useProvided(SessionContext);
   const { dialogs } = useServices();
 
-  /** Asks first when there is work that the team does not have yet. */
-  const signOut = useCallback(async () => {
-    const changes = workspace
-      ? workspace.listWaiting().length + workspace.listNotSaved().length
-      : 0;
-    const unsent = countWork(changes, workspace?.listScans().length ?? 0);
+  /** What only this phone has, such as "3 changes and 1 scan". Empty when there is nothing. */
+  function unsentWork(): string {
+    if (!workspace) return '';
+    const changes = workspace.listWaiting().length + workspace.listNotSaved().length;
+    return countWork(changes, workspace.listScans().length);
+  }
+
+  /** Asks first when there is unsent work. */
+  async function signOut() {
+    const unsent = unsentWork();
     const question = {
       title: 'Sign out with unsent work?',
-      message: `Your team doesn't have ${unsent} yet. Your work stays on this phone until you sign in again.`,
+      message: `Your team doesn't have ${unsent} yet. Your work stays on this phone, and is sent when you sign in again.`,
       confirmLabel: 'Sign out',
       destructive: true,
     };
     if (!unsent || (await dialogs.confirm(question))) await actions.signOut();
-  }, [actions, dialogs, workspace]);
+  }
 
-  return { ...actions, status, account, signOut };
+  return { ...actions, status, account, unsentWork, signOut };
 }

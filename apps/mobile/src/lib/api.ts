@@ -3,7 +3,8 @@ import type { ZodType } from 'zod';
 import type { Services } from '../device/services';
 import { ApiError, offlineError } from './apiError';
 
-const TIMEOUT_MS = 20_000;
+const ANSWER_TIMEOUT_MS = 20_000;
+const DOWNLOAD_TIMEOUT_MS = 90_000;
 
 type HeaderValues = Record<string, string>;
 type Answer = { status: number; body: string; retryAfter?: string | null };
@@ -11,8 +12,6 @@ type Transport = (url: string, headers: HeaderValues) => Promise<Answer>;
 
 type ApiOptions = {
   token?: string;
-  /** Ends every call under way, and fails later ones. */
-  signal?: AbortSignal;
   /** Hears how each call ended: with its error, or with null. */
   onOutcome?: (error: ApiError | null) => void;
 };
@@ -21,6 +20,7 @@ export type RequestOptions = {
   json?: unknown;
   form?: FormData;
   headers?: HeaderValues;
+  /** How long the answer may take to begin. */
   timeoutMs?: number;
   /** What a success must look like, since a Wi-Fi login page can answer 200 in JSON too. */
   shape?: ZodType;
@@ -51,9 +51,10 @@ function readAnswer({ status, body, retryAfter }: Answer, shape?: ZodType): unkn
 
 export function createApi(
   { apiUrl, fetch }: Pick<Services, 'apiUrl' | 'fetch'>,
-  { token, signal, onOutcome }: ApiOptions = {},
+  { token, onOutcome }: ApiOptions = {},
 ) {
   const sessionHeaders: HeaderValues = token ? { Authorization: `Bearer ${token}` } : {};
+  const calls = new Set<AbortController>();
 
   async function sendWith<Result>(path: string, transport: Transport, shape?: ZodType) {
     try {
@@ -69,23 +70,24 @@ export function createApi(
 
   // A phone's fetch has no timeout of its own.
   async function fetchWithin(timeoutMs: number, url: string, init: RequestInit): Promise<Answer> {
-    if (signal?.aborted) throw offlineError();
     const call = new AbortController();
-    const abort = () => call.abort();
-    const timer = setTimeout(abort, timeoutMs);
-    signal?.addEventListener('abort', abort);
+    const abortIn = (milliseconds: number) => setTimeout(() => call.abort(), milliseconds);
+    let timer = abortIn(timeoutMs);
+    calls.add(call);
     try {
       const response = await fetch(url, { ...init, signal: call.signal });
+      clearTimeout(timer);
+      timer = abortIn(DOWNLOAD_TIMEOUT_MS);
       const body = await response.text();
       return { status: response.status, body, retryAfter: response.headers.get('Retry-After') };
     } finally {
       clearTimeout(timer);
-      signal?.removeEventListener('abort', abort);
+      calls.delete(call);
     }
   }
 
   function request<Result>(method: string, path: string, options: RequestOptions = {}) {
-    const { json, form, timeoutMs = TIMEOUT_MS, shape } = options;
+    const { json, form, timeoutMs = ANSWER_TIMEOUT_MS, shape } = options;
     const headers = { ...sessionHeaders, ...options.headers };
     if (json !== undefined) headers['Content-Type'] = 'application/json';
     const init = { method, headers, body: form ?? JSON.stringify(json) };
@@ -100,6 +102,8 @@ export function createApi(
     request,
     /** For a call that `fetch` cannot make, such as an upload that shows its progress. */
     sendWith,
+    /** Ends every call under way, as offline. */
+    abortCalls: () => calls.forEach((call) => call.abort()),
     /** An address of ours as an image or audio player takes it. */
     sourceOf: (path: string) => ({ uri: apiUrl + path, headers: sessionHeaders }),
   };

@@ -1,5 +1,5 @@
 import { createApi } from '../lib/api';
-import { hasCode, type ApiError } from '../lib/apiError';
+import { hasCode, offlineError, type ApiError } from '../lib/apiError';
 import type { SyncServices } from './syncServices';
 
 type Options = { token: string; onChange: () => void; onError: (error: ApiError) => void };
@@ -9,20 +9,33 @@ type Options = { token: string; onChange: () => void; onError: (error: ApiError)
  * network that leads nowhere.
  */
 export function openConnection(services: SyncServices, { token, onChange, onError }: Options) {
-  const calls = new AbortController();
   let isOffline = false;
+  let isClosed = false;
 
   function onOutcome(error: ApiError | null) {
-    if (calls.signal.aborted) return;
+    if (isClosed) return;
     if (error) onError(error);
     if (isOffline === hasCode(error, 'OFFLINE')) return;
     isOffline = !isOffline;
     onChange();
   }
 
+  const fetch: SyncServices['fetch'] = (url, init) =>
+    isClosed ? Promise.reject(offlineError()) : services.fetch(url, init);
+  const api = createApi({ apiUrl: services.apiUrl, fetch }, { token, onOutcome });
+
   return {
-    api: createApi(services, { token, signal: calls.signal, onOutcome }),
+    api,
     isOffline: () => isOffline,
-    close: () => calls.abort(),
+    /** Calls that went into a dead network would otherwise hold up a working one until they time out. */
+    abandonStuckCalls: () => {
+      if (isOffline) api.abortCalls();
+    },
+    close: () => {
+      isClosed = true;
+      api.abortCalls();
+    },
   };
 }
+
+export type Connection = ReturnType<typeof openConnection>;

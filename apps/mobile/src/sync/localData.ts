@@ -2,7 +2,8 @@ import { COLLECTIONS } from '@cardhaul/domain';
 import type { Api } from '../lib/api';
 import { openKeptFiles } from './keptFiles';
 import { Outbox } from './outbox/outbox';
-import { createQueryClient, keepSavedQueries } from './queries';
+import type { Publisher } from './publisher';
+import { createQueryClient, keepSavedQueries, onQueryData } from './queries';
 import { PulledCollection, type PulledCollections } from './records/pulledCollection';
 import { RecordFiles } from './records/recordFiles';
 import { RecordView } from './records/recordView';
@@ -16,13 +17,13 @@ export async function openLocalData(
   services: SyncServices,
   owner: Owner,
   api: Api,
-  onChange: () => void,
+  { publishNow, publishSoon }: Publisher,
 ) {
   const home = homeOf(owner);
   const queryClient = createQueryClient();
   const files = openKeptFiles(services, `${home}/media`);
-  const outbox = new Outbox(openShelf(services, `${home}/outbox`), files, onChange);
-  const scanStore = new ScanStore(services, `${home}/scans`, onChange);
+  const outbox = new Outbox(openShelf(services, `${home}/outbox`), files, publishSoon);
+  const scanStore = new ScanStore(services, `${home}/scans`, publishNow);
   const settingsShelf = openShelf<string | null>(services, `${home}/settings`);
   const collections = COLLECTIONS.map((name) => {
     const saved = new RecordFiles(services.files, `${home}/records/${name}`);
@@ -34,12 +35,10 @@ export async function openLocalData(
 
   const [settings, stopSavingQueries] = await Promise.all([
     settingsShelf.readAll(),
-    keepSavedQueries(queryClient, openShelf(services, `${home}/records`)),
+    keepSavedQueries(queryClient, api, openShelf(services, `${home}/records`)),
     ...[outbox, scanStore, ...collections].map((part) => part.load()),
   ]);
-  queryClient.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success') onChange();
-  });
+  onQueryData(queryClient, publishSoon);
 
   const attachments = () => [
     ...[...outbox.waiting, ...outbox.notSaved].flatMap((item) => item.attachments),
@@ -61,7 +60,7 @@ export async function openLocalData(
       set: async (name: string, value: string | null) => {
         await settingsShelf.write(name, value);
         settings.set(name, value);
-        onChange();
+        publishNow();
       },
     },
     /** Resolves once no more of the server's records will be written. */

@@ -31,3 +31,5 @@ export function createPublisher(isBacklogged: () => boolean) {
     },
   };
 }
+
+export type Publisher = ReturnType<typeof createPublisher>;

@@ -1,6 +1,6 @@
 import { COLLECTIONS } from '@cardhaul/domain';
 import type { QueryClient } from '@tanstack/react-query';
-import { SAVED_QUERIES } from './queries';
+import { fetchAfresh, SAVED_QUERIES } from './queries';
 import type { PulledCollections } from './records/pulledCollection';
 import { RetryLoop } from './retryLoop';
 
@@ -16,11 +16,12 @@ type Parts = {
 export function createPulls({ pulled, queryClient, refreshAccount }: Parts) {
   const stale = new Set<string>();
 
-  function fetchByName(name: string): Promise<void> {
-    if (name === 'team') return refreshAccount();
+  // A name that only a newer app knows is passed over.
+  async function fetchByName(name: string) {
     const collection = COLLECTIONS.find((known) => known === name);
-    if (collection) return pulled[collection].pull();
-    return queryClient.invalidateQueries({ queryKey: [name] }, { throwOnError: true });
+    if (collection) await pulled[collection].pull();
+    else if (name === 'team') await refreshAccount();
+    else if (SAVED_QUERIES.includes(name)) await fetchAfresh(queryClient, [name]);
   }
 
   const loop = new RetryLoop(async () => {

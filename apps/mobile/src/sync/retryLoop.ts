@@ -4,7 +4,7 @@ const FIRST_DELAY_MS = 500;
 const LONGEST_DELAY_MS = 30_000;
 
 /** Spread at random, so that a hall full of phones does not come back all at once. */
-export function retryDelayMs(failures: number, error: unknown): number {
+function retryDelayMs(failures: number, error: unknown): number {
   if (error instanceof ApiError && error.retryAfterSeconds) return error.retryAfterSeconds * 1000;
   const longest = Math.min(FIRST_DELAY_MS * 2 ** failures, LONGEST_DELAY_MS);
   return longest * (0.5 + Math.random() / 2);
@@ -28,6 +28,13 @@ export class RetryLoop {
     return this.running;
   }
 
+  runLater(error?: unknown): void {
+    if (this.isStopped) return;
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => void this.run(), retryDelayMs(this.failures, error));
+    this.failures += 1;
+  }
+
   async idle(): Promise<void> {
     await this.running;
   }
@@ -49,15 +56,9 @@ export class RetryLoop {
         if (await this.step()) this.isWanted = true;
         this.failures = 0;
       } catch (error) {
-        this.retryLater(error);
+        this.runLater(error);
       }
     }
     this.running = undefined;
-  }
-
-  private retryLater(error: unknown) {
-    if (this.isStopped) return;
-    this.timer = setTimeout(() => void this.run(), retryDelayMs(this.failures, error));
-    this.failures += 1;
   }
 }

@@ -71,7 +71,7 @@ export class Socket {
     connection.onclose(() => {
       if (connection !== this.connection) return;
       this.events.onLost();
-      this.connect();
+      this.loop.runLater();
     });
     return connection;
   }

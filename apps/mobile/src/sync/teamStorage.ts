@@ -15,10 +15,8 @@ export const homeOf = ({ userId, teamId }: Owner) => `${FORMAT}/${userId}/${team
 const keysUnder = async (storage: Storage, path: string) =>
   (await storage.getAllKeys()).filter((key) => key.startsWith(`${path}/`));
 
-// On Android, AsyncStorage refuses an empty list.
-async function removeKeys(storage: Storage, keys: string[]) {
-  if (keys.length > 0) await storage.multiRemove(keys);
-}
+// AsyncStorage compares each key of a read with all the others, which takes seconds for thousands.
+const KEYS_PER_READ = 200;
 
 /** Small values as JSON, each under a key of its own that starts with `path`. */
 export function openShelf<Value>({ storage }: Pick<Device, 'storage'>, path: string) {
@@ -27,8 +25,10 @@ export function openShelf<Value>({ storage }: Pick<Device, 'storage'>, path: str
     async readAll(): Promise<Map<string, Value>> {
       const keys = await keysUnder(storage, path);
       const values = new Map<string, Value>();
-      for (const [key, json] of keys.length > 0 ? await storage.multiGet(keys) : []) {
-        if (json !== null) values.set(key.slice(keyOf('').length), JSON.parse(json) as Value);
+      while (keys.length > 0) {
+        for (const [key, json] of await storage.multiGet(keys.splice(0, KEYS_PER_READ))) {
+          if (json) values.set(key.slice(keyOf('').length), JSON.parse(json) as Value);
+        }
       }
       return values;
     },
@@ -37,7 +37,7 @@ export function openShelf<Value>({ storage }: Pick<Device, 'storage'>, path: str
       if (entries.length === 0) return;
       await storage.multiSet(entries.map(([name, value]) => [keyOf(name), JSON.stringify(value)]));
     },
-    remove: (names: string[]) => removeKeys(storage, names.map(keyOf)),
+    remove: (names: string[]) => storage.multiRemove(names.map(keyOf)),
   };
 }
 
@@ -46,7 +46,7 @@ export type Shelf<Value> = ReturnType<typeof openShelf<Value>>;
 /** Removes what came from the server, and leaves the work that has yet to reach it. */
 export async function wipeRecords({ files, storage }: Device, owner: Owner): Promise<void> {
   const path = `${homeOf(owner)}/records`;
-  await removeKeys(storage, await keysUnder(storage, path));
+  await storage.multiRemove(await keysUnder(storage, path));
   await files.removeFolder(path);
 }
 
@@ -60,7 +60,7 @@ export async function wipeTeams(
   const isWiped = (key: string) => key.split('/')[2] !== keptTeamId;
   const keys = (await keysUnder(storage, root)).filter(isWiped);
   const folders = (await files.list(root)).map((teamId) => `${root}/${teamId}`).filter(isWiped);
-  await removeKeys(storage, keys);
+  await storage.multiRemove(keys);
   await Promise.all(folders.map((folder) => files.removeFolder(folder)));
   return keys.length + folders.length > 0;
 }

@@ -1,33 +1,39 @@
+import type { Connection } from './connection';
 import { Socket } from './socket';
 import type { SyncServices } from './syncServices';
 
 const POLL_MS = 15_000;
 
-type Actions = {
+type Parts = {
   /** Without names, pulls everything. */
   pull: (names?: string[]) => Promise<void>;
   /** Sends the outbox and the scans without waiting out their backoff. */
   send: () => Promise<unknown>;
-  isOffline: () => boolean;
+  connection: Connection;
 };
 
 /** Decides when to sync. Returns the way to stop. */
-export function startTriggers(services: SyncServices, token: string, actions: Actions) {
-  const { pull, send, isOffline } = actions;
+export function startTriggers(services: SyncServices, token: string, parts: Parts) {
+  const { pull, send, connection } = parts;
   const catchUp = () => void Promise.all([send(), pull()]);
 
   const socket = new Socket(`${services.apiUrl}/hub`, token, {
-    onChanged: (names) => void pull(names),
+    onChanged: (names) => {
+      void pull(names);
+      // Scans may be waiting for a plan with more card reads.
+      if (names.includes('plan')) void send();
+    },
     onConnected: catchUp,
     // The server closes a removed member's socket, and a pull finds that out.
     onLost: () => void pull(),
   });
 
   const poll = setInterval(() => {
-    if (!socket.isConnected || isOffline()) void pull();
+    if (!socket.isConnected || connection.isOffline()) void pull();
   }, POLL_MS);
 
   function resume() {
+    connection.abandonStuckCalls();
     socket.connect();
     catchUp();
   }

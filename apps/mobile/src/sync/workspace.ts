@@ -24,20 +24,17 @@ export type SessionLink = {
 
 /** One user's records, outbox and scans in one team. Opens from the phone alone; `start` syncs. */
 export async function openWorkspace(services: SyncServices, owner: Owner, session: SessionLink) {
-  let isBacklogged = false;
-  const { subscribe, publishNow, publishSoon, cached } = createPublisher(() => isBacklogged);
+  const publisher = createPublisher((): boolean => outbox.size > LONG_OUTBOX);
+  const { subscribe, publishNow, cached } = publisher;
   const connection = openConnection(services, { ...session, onChange: publishNow });
   const { api, isOffline } = connection;
-  const data = await openLocalData(services, owner, api, publishSoon);
+  const data = await openLocalData(services, owner, api, publisher);
   const { files, outbox, pulled, queryClient, records, scanStore: store } = data;
   subscribe(() => records.expire());
 
   const pulls = createPulls({ pulled, queryClient, refreshAccount: session.refreshAccount });
   const runner = new ScanRunner({ api, files, store, isOffline, photos: services.photos });
-  const replay = new RetryLoop(() => {
-    isBacklogged = outbox.size > LONG_OUTBOX && !isOffline();
-    return replayNext({ api, files, outbox, pulled }).finally(() => (isBacklogged = false));
-  });
+  const replay = new RetryLoop(() => replayNext({ api, files, outbox, pulled }));
   const send = () => Promise.all([replay.run(), runner.run()]);
 
   async function showAndSend(storing: Promise<void>) {
@@ -87,7 +84,7 @@ export async function openWorkspace(services: SyncServices, owner: Owner, sessio
       await pulls.pull();
     },
     start: () => {
-      stopTriggers = startTriggers(services, session.token, { pull: pulls.pull, send, isOffline });
+      stopTriggers = startTriggers(services, session.token, { pull: pulls.pull, send, connection });
     },
     close: async () => {
       stopTriggers?.();

@@ -1,4 +1,11 @@
-import { formatPhone, memberName, type CustomValue, type Phone } from '@cardhaul/domain';
+import {
+  CONTACT_FIELD_LABELS,
+  TASK_FIELD_LABELS,
+  formatPhone,
+  memberName,
+  type CustomValue,
+  type Phone,
+} from '@cardhaul/domain';
 import type { OutboxItem, Values } from '../../sync/outbox/outboxItem';
 import type { RecordView } from '../../sync/records/recordView';
 import { formatDay } from '../dates';
@@ -7,20 +14,9 @@ type Entry = string | Phone | CustomValue;
 
 /** The fields that mean something to a person, in the order that they are listed. */
 const LABELS: Record<string, string> = {
-  first_name: 'First name',
-  last_name: 'Last name',
-  job_title: 'Job title',
-  company: 'Company',
-  emails: 'Email',
-  phones: 'Phone',
-  websites: 'Website',
-  address: 'Address',
-  event_id: 'Event',
-  tag_ids: 'Tags',
+  ...CONTACT_FIELD_LABELS,
   custom_values: 'Custom fields',
-  title: 'Title',
-  assignee_id: 'Assigned to',
-  due_at: 'Due',
+  ...TASK_FIELD_LABELS,
   name: 'Name',
   start_date: 'Starts',
   end_date: 'Ends',

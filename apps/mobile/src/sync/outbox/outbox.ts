@@ -27,7 +27,6 @@ export class Outbox {
       this.entries.set(entry.item.id, entry);
       this.nextPosition = entry.position + 1;
     }
-    this.changed();
   }
 
   /** In the order that they were made. */

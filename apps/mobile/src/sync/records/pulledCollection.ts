@@ -2,6 +2,7 @@ import type { CollectionName, Page } from '@cardhaul/domain';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Api } from '../../lib/api';
+import { fetchAfresh } from '../queries';
 import { takeTurns } from '../turns';
 import type { RecordFiles, SavedRecords } from './recordFiles';
 import { EMPTY_TABLE, findIn, withRecords, type AnyRecord, type Table } from './table';
@@ -63,11 +64,8 @@ export class PulledCollection {
 
   /** Brings in every change that the server had committed when this was called. */
   async pull(): Promise<void> {
-    const { queryClient, queryKey } = this;
-    // Asking during a fetch only joins it, and that one may have set off too early.
-    if (queryClient.isFetching({ queryKey })) await queryClient.query({ queryKey });
     do {
-      await queryClient.query({ queryKey });
+      await fetchAfresh(this.queryClient, this.queryKey);
       await this.save();
     } while (this.hasMore);
   }

@@ -114,7 +114,8 @@ export class RecordView {
 
   /** Remembered for each item, since thousands can be waiting after a bulk edit. */
   private effectOf(item: OutboxItem, find: Find, goneParents: AnyRecord[]): AnyRecord[] {
-    const record = item.op === 'update' ? followMerges(find, item.record_id) : find(item.record_id);
+    const followsMerges = item.op === 'update' || item.op === 'merge';
+    const record = followsMerges ? followMerges(find, item.record_id) : find(item.record_id);
     const target = mergeTargetOf(item);
     const survivor = target ? followMerges(find, target) : undefined;
     const sources = [record, survivor, goneParents];

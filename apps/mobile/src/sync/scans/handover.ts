@@ -1,3 +1,4 @@
+import { parseBadgeCode } from '@cardhaul/domain';
 import { insertItem, type NewValues } from '../outbox/newItems';
 import type { OutboxItem } from '../outbox/outboxItem';
 import type { SyncServices } from '../syncServices';
@@ -10,6 +11,13 @@ export type ReviewedContact = Omit<NewValues<'contacts'>, 'id' | 'images' | 'cre
 
 export const noteItem = (stamps: Stamps, contactId: string, note: ScanNote) =>
   insertItem(stamps, 'notes', { ...note, contact_id: contactId }, recordingsOf([note]));
+
+/** What the QR code says beyond any contact details, such as the organiser's id for the visitor. */
+function codeNotes({ code, extraction }: ScanJob): string[] {
+  const badge = parseBadgeCode(code ?? extraction?.code ?? '');
+  if (badge.kind === 'text' && badge.text) return [`Badge code: ${badge.text}`];
+  return badge.kind === 'contact' && badge.note ? [badge.note] : [];
+}
 
 /** The outbox items that make a scan a contact with its photos and notes. */
 export function handoverItems(
@@ -27,6 +35,9 @@ export function handoverItems(
   const contact = { event_id, tag_ids, ...reviewed, id, images: photos, created_at: captured_at };
   return [
     insertItem(stamps, 'contacts', contact, photos),
+    ...codeNotes(scan).map((text) =>
+      insertItem(stamps, 'notes', { contact_id: id, kind: 'text', text, created_at: captured_at }),
+    ),
     ...scan.notes.map((note) => noteItem(stamps, id, note)),
   ];
 }

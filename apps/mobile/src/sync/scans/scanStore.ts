@@ -30,7 +30,6 @@ export class ScanStore {
       this.remember(scan);
       this.nextPosition = scan.position + 1;
     }
-    this.changed();
   }
 
   all(): ScanJob[] {
