@@ -1,7 +1,12 @@
 // Lets this file import TypeScript.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withEntitlementsPlist,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import { version } from './package.json';
 import { releaseApiUrl } from './src/lib/releaseApiUrl';
 import { darkColours, lightColours } from './src/theme/colours';
@@ -29,7 +34,14 @@ const config: ExpoConfig = {
   backgroundColor: lightColours.brand,
   primaryColor: lightColours.primary,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // A debug build loads its code from Metro, on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APP_ID,
     // The team's contacts belong to the team, not in a member's own backup.
@@ -69,11 +81,21 @@ const config: ExpoConfig = {
 };
 
 // Android caps AsyncStorage at 6 MB, which tagging thousands of contacts offline would pass.
-export default withGradleProperties(config, (gradle) => {
-  gradle.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-    gradle.modResults,
-    'AsyncStorage_db_size_in_MB',
-    '64',
-  );
-  return gradle;
-});
+const withLargerStorage: ConfigPlugin = (base) =>
+  withGradleProperties(base, (gradle) => {
+    gradle.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '64',
+    );
+    return gradle;
+  });
+
+// expo-notifications adds this for push, and our reminders are local.
+const withoutPush: ConfigPlugin = (base) =>
+  withEntitlementsPlist(base, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+export default withoutPush(withLargerStorage(config));

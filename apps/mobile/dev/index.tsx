@@ -11,7 +11,8 @@ const isBrowser = Platform.OS === 'web';
 
 // The development API runs on the same machine as Metro.
 const metro = isBrowser ? location.host : (Constants.expoConfig?.hostUri ?? 'localhost');
-const apiUrl = `http://${new URL(`http://${metro}`).hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
+const { hostname } = new URL(`http://${metro}`);
+const apiUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
 
 const services: Services = {
   ...createPhoneServices(apiUrl),

@@ -1,19 +1,24 @@
 import { initialsOf } from '@cardhaul/domain';
 import { Image, type ImageSource } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from '../hooks/useTheme';
 import { radius, type Theme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-type Props = { name: string; size?: number; source?: ImageSource | null };
+type Props = {
+  name: string;
+  size?: number;
+  source?: ImageSource | null;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** A person's initials in a circle, under their photo if they have one. */
-export function Avatar({ name, size = 40, source }: Props) {
+export function Avatar({ name, size = 40, source, style }: Props) {
   const styles = useStyles(stylesFor);
   const initials = initialsOf(name);
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.circle, { width: size, height: size }, style]}>
       {initials ? (
         <Text
           variant="strong"
@@ -26,7 +31,9 @@ export function Avatar({ name, size = 40, source }: Props) {
       ) : (
         <Icon name="person" size={size / 2} colour="accent" />
       )}
-      {source && <Image source={source} style={StyleSheet.absoluteFill} />}
+      {source && (
+        <Image source={source} recyclingKey={source.uri} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

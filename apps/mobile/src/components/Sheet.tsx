@@ -36,14 +36,14 @@ export function Sheet({ visible, onClose, onClosed, title, tall, footer, childre
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <Animated.View style={[styles.scrim, scrimStyle]}>
-        <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.fill} />
-      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
         style={[styles.stage, { paddingTop: top + spacing.xl }]}
       >
+        <Animated.View style={[styles.scrim, scrimStyle]}>
+          <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.fill} />
+        </Animated.View>
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[
@@ -92,7 +92,7 @@ const stylesFor = ({ colours }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
     scrim: { position: 'absolute', inset: 0, backgroundColor: colours.scrim },
-    stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    stage: { flex: 1, justifyContent: 'flex-end' },
     panel: {
       flexShrink: 1,
       borderTopLeftRadius: radius.xl,

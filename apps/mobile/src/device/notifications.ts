@@ -1,4 +1,5 @@
 import * as Native from 'expo-notifications';
+import { Platform } from 'react-native';
 
 /** A task has at most one reminder. `dueAt` is an ISO time. */
 export type Reminder = { taskId: string; title: string; body: string; dueAt: string };
@@ -22,12 +23,20 @@ export type Notifications = {
 
 const CHANNEL = 'reminders';
 
-// Android 13 shows its permission prompt only once a channel exists. On iOS this does nothing.
-const createChannel = () =>
-  Native.setNotificationChannelAsync(CHANNEL, {
+// Android 13 shows its permission prompt only once a channel exists.
+async function createChannel() {
+  if (Platform.OS !== 'android') return;
+  await Native.setNotificationChannelAsync(CHANNEL, {
     name: 'Task reminders',
     importance: Native.AndroidImportance.HIGH,
   });
+}
+
+// Not `status`, which on Android 13 is "denied" before anyone has been asked.
+function permissionOf({ granted, canAskAgain }: Native.NotificationPermissionsStatus) {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
 
 // Without a handler, a reminder that falls due while the app is open is dropped.
 function showWhileAppIsOpen() {
@@ -43,11 +52,11 @@ function showWhileAppIsOpen() {
 }
 
 export const phoneNotifications: Notifications = {
-  permission: async () => (await Native.getPermissionsAsync()).status,
+  permission: async () => permissionOf(await Native.getPermissionsAsync()),
 
   async requestPermission() {
     await createChannel();
-    return (await Native.requestPermissionsAsync()).status;
+    return permissionOf(await Native.requestPermissionsAsync());
   },
 
   async scheduled() {

@@ -30,6 +30,7 @@ export function createPhoneServices(apiUrl: string): Services {
     region: getLocales()[0].regionCode ?? undefined,
 
     addressBook: phoneAddressBook,
+    appearance: phoneAppearance,
     appState: phoneAppState,
     audio: phoneAudio,
     camera: phoneCamera,

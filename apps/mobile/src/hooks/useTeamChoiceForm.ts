@@ -19,7 +19,7 @@ const choiceSchema = z.discriminatedUnion('way', [
 export function useTeamChoiceForm(inviteCode: string | null) {
   const api = useApi();
   const { account, createTeam, joinTeam } = useSession();
-  const form = useForm({
+  const form = useForm<z.output<typeof choiceSchema>>({
     resolver: zodResolver(choiceSchema),
     defaultValues: {
       way: inviteCode ? 'join' : 'create',

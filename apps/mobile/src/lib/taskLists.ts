@@ -1,7 +1,6 @@
 import { isOverdue, type Task } from '@cardhaul/domain';
 
-export const TASK_VIEWS = ['mine', 'all', 'overdue'] as const;
-export type TaskView = (typeof TASK_VIEWS)[number];
+export type TaskView = 'mine' | 'all' | 'overdue';
 
 // Stored times sort as plain text, which is far quicker on a phone than `localeCompare`.
 const compareTimes = (first: string, second: string) =>

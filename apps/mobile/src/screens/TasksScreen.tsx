@@ -3,16 +3,21 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddButton } from '../components/AddButton';
 import { Screen } from '../components/Screen';
-import { Segments } from '../components/Segments';
+import { Segments, type Segment } from '../components/Segments';
 import { OfflineBanner } from '../components/sync/OfflineBanner';
 import { TaskList } from '../components/tasks/TaskList';
 import { useMembership } from '../hooks/useMembership';
 import { useNow } from '../hooks/useNow';
 import { useRecords } from '../hooks/useRecords';
-import { capitalise } from '../lib/capitalise';
-import { TASK_VIEWS, tasksByView, type TaskView } from '../lib/taskLists';
+import { tasksByView, type TaskView } from '../lib/taskLists';
 import type { TabProps } from '../navigation/routes';
 import { spacing } from '../theme';
+
+const VIEWS: Segment<TaskView>[] = [
+  { value: 'mine', label: 'Mine' },
+  { value: 'all', label: 'All' },
+  { value: 'overdue', label: 'Overdue' },
+];
 
 export function TasksScreen({ navigation }: TabProps<'Tasks'>) {
   const { user, role } = useMembership();
@@ -21,9 +26,9 @@ export function TasksScreen({ navigation }: TabProps<'Tasks'>) {
   const [view, setView] = useState<TaskView>(canWrite(role) ? 'mine' : 'all');
 
   const lists = useMemo(() => tasksByView(tasks, user.id, now), [tasks, user.id, now]);
-  const segments = TASK_VIEWS.map((value) => ({
+  const segments = VIEWS.map(({ value, label }) => ({
     value,
-    label: capitalise(value),
+    label,
     count: lists[value].filter((task) => task.status === 'open').length,
   }));
 

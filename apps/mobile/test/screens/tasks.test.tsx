@@ -239,8 +239,8 @@ describe('reminders', () => {
 
 describe("an event's summary", () => {
   test('gives each contact that has no follow-up a task of its own', async () => {
-    const { member } = await createTeam({ roles: ['member'] });
-    const event = await member.create('events', { name: 'PackTech', start_date: '2026-03-09' });
+    const { owner, member } = await createTeam();
+    const event = await owner.create('events', { name: 'PackTech', start_date: '2026-03-09' });
     await member.create('contacts', { first_name: 'Ann', event_id: event.id });
     await member.create('contacts', { first_name: 'Bob', event_id: event.id });
     await openApp(member);

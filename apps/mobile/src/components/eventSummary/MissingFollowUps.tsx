@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useMembership } from '../../hooks/useMembership';
 import { Button } from '../Button';
 import { ContactRow } from '../contacts/ContactRow';
+import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { RowGroup } from '../RowGroup';
-import { StatusPill } from '../StatusPill';
 
 type Props = { contacts: Contact[] };
 
@@ -31,7 +31,7 @@ export function MissingFollowUps({ contacts }: Props) {
           key={contact.id}
           contact={contact}
           onPress={open}
-          trailing={mayAssign && <StatusPill label="Assign" tone="accent" />}
+          trailing={mayAssign && <Icon name="add-circle" size={26} colour="accent" />}
         />
       ))}
       {contacts.length > shownCount && (

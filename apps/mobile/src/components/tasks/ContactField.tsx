@@ -9,6 +9,7 @@ import type { TaskFormValues } from '../../lib/taskForm';
 import { spacing } from '../../theme';
 import { ContactRow } from '../contacts/ContactRow';
 import { EmptyState } from '../EmptyState';
+import { Loading } from '../Loading';
 import { PickerField } from '../PickerField';
 import { SearchBox } from '../SearchBox';
 import { Sheet } from '../Sheet';
@@ -45,7 +46,7 @@ export function ContactField({ control }: Props) {
 
 function ContactFinder({ onChoose }: { onChoose: (contact: Contact) => void }) {
   const [query, setQuery] = useState('');
-  const { contacts } = useContactSearch(query);
+  const { contacts, isIndexing } = useContactSearch(query);
   return (
     <>
       <View style={styles.search}>
@@ -58,13 +59,19 @@ function ContactFinder({ onChoose }: { onChoose: (contact: Contact) => void }) {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title={query ? 'No matches' : 'No contacts to choose from'}
-            message={
-              query ? 'Try a name, a company or an email.' : 'Scan a card first, then add its task.'
-            }
-          />
+          query && isIndexing ? (
+            <Loading label="Searching…" />
+          ) : (
+            <EmptyState
+              icon="search"
+              title={query ? 'No matches' : 'No contacts to choose from'}
+              message={
+                query
+                  ? 'Try a name, a company or an email.'
+                  : 'Scan a card first, then add its task.'
+              }
+            />
+          )
         }
       />
     </>

@@ -57,13 +57,17 @@ function Summary({ task, now, onItsContact }: Props) {
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
-        <Text
-          variant="strong"
-          colour={isDone ? 'mutedText' : 'text'}
-          style={isDone && styles.struckOut}
-        >
-          {task.title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            variant="strong"
+            colour={isDone ? 'mutedText' : 'text'}
+            style={[styles.title, isDone && styles.struckOut]}
+          >
+            {task.title}
+          </Text>
+          {task.priority === 'high' && !isDone && <Fact icon="flag" colour="text" words="High" />}
+          {task.priority === 'low' && !isDone && <Fact icon="flag-outline" words="Low" />}
+        </View>
         {contact && !onItsContact && (
           <Text variant="label" colour={isDone ? 'mutedText' : 'accent'} numberOfLines={1}>
             {unique([contactLabel(contact), contact.company])
@@ -76,10 +80,6 @@ function Summary({ task, now, onItsContact }: Props) {
         <View style={styles.facts}>
           <Fact icon="time-outline" words={formatMoment(task.due_at, now)} />
           <Fact icon="person-outline" words={isMine ? 'You' : memberName(assignee)} />
-          {task.priority === 'high' && !isDone && (
-            <Fact icon="flag" colour="text" words="High priority" />
-          )}
-          {task.priority === 'low' && !isDone && <Fact icon="flag-outline" words="Low priority" />}
         </View>
         <TaskStatusPill task={task} now={now} />
       </View>
@@ -107,6 +107,8 @@ const styles = StyleSheet.create({
   besideTick: { paddingLeft: 0 },
   summary: { gap: spacing.sm },
   heading: { gap: 2 },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flex: 1 },
   struckOut: { textDecorationLine: 'line-through' },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.xs },
   facts: {

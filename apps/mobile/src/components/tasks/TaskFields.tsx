@@ -1,13 +1,12 @@
-import { TASK_PRIORITIES } from '@cardhaul/domain';
+import type { TaskPriority } from '@cardhaul/domain';
 import { useController, type Control } from 'react-hook-form';
 import { useNow } from '../../hooks/useNow';
-import { capitalise } from '../../lib/capitalise';
 import { toDay } from '../../lib/dates';
 import { quickDueTimes, type TaskFormValues } from '../../lib/taskForm';
 import { DateField } from '../DateField';
 import { Field } from '../Field';
 import { FormTextField } from '../FormTextField';
-import { Segments } from '../Segments';
+import { Segments, type Segment } from '../Segments';
 import { AssigneeField } from './AssigneeField';
 import { QuickChoices } from './QuickChoices';
 
@@ -17,7 +16,11 @@ const COMMON_TITLES = ['Follow up', 'Call', 'Send a quote', 'Book a demo', 'Send
   (title) => ({ label: title, value: title }),
 );
 
-const PRIORITIES = TASK_PRIORITIES.map((value) => ({ value, label: capitalise(value) }));
+const PRIORITIES: Segment<TaskPriority>[] = [
+  { value: 'low', label: 'Low' },
+  { value: 'normal', label: 'Normal' },
+  { value: 'high', label: 'High' },
+];
 
 export function TaskFields({ control }: Props) {
   const now = useNow();
