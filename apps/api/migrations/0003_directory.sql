@@ -15,7 +15,7 @@ CREATE TABLE tags (
   field_edited_at jsonb NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
-  PRIMARY KEY (team_id, id),
+  PRIMARY KEY (id, team_id),
   CHECK ((status = 'merged') = (merged_into IS NOT NULL))
 );
 CREATE INDEX tags_by_revision ON tags (team_id, revision, id);
@@ -34,7 +34,7 @@ CREATE TABLE events (
   field_edited_at jsonb NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
-  PRIMARY KEY (team_id, id)
+  PRIMARY KEY (id, team_id)
 );
 CREATE INDEX events_by_revision ON events (team_id, revision, id);
 
@@ -50,7 +50,7 @@ CREATE TABLE custom_fields (
   field_edited_at jsonb NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
-  PRIMARY KEY (team_id, id)
+  PRIMARY KEY (id, team_id)
 );
 CREATE INDEX custom_fields_by_revision ON custom_fields (team_id, revision, id);
 
@@ -84,7 +84,7 @@ CREATE TABLE contacts (
   field_edited_at jsonb NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
-  PRIMARY KEY (team_id, id),
+  PRIMARY KEY (id, team_id),
   CHECK ((status = 'merged') = (merged_into IS NOT NULL))
 );
 CREATE INDEX contacts_by_revision ON contacts (team_id, revision, id);
@@ -108,8 +108,8 @@ CREATE TABLE notes (
   field_edited_at jsonb NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
-  PRIMARY KEY (team_id, id),
-  FOREIGN KEY (team_id, contact_id) REFERENCES contacts ON DELETE CASCADE
+  PRIMARY KEY (id, team_id),
+  FOREIGN KEY (contact_id, team_id) REFERENCES contacts ON DELETE CASCADE
 );
 CREATE INDEX notes_by_revision ON notes (team_id, revision, id);
-CREATE INDEX notes_by_contact ON notes (team_id, contact_id);
+CREATE INDEX notes_by_contact ON notes (contact_id);

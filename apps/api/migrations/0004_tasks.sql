@@ -18,9 +18,9 @@ CREATE TABLE tasks (
   field_edited_at jsonb NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
-  PRIMARY KEY (team_id, id),
-  FOREIGN KEY (team_id, contact_id) REFERENCES contacts ON DELETE CASCADE
+  PRIMARY KEY (id, team_id),
+  FOREIGN KEY (contact_id, team_id) REFERENCES contacts ON DELETE CASCADE
 );
 CREATE INDEX tasks_by_revision ON tasks (team_id, revision, id);
-CREATE INDEX tasks_by_contact ON tasks (team_id, contact_id);
+CREATE INDEX tasks_by_contact ON tasks (contact_id);
 CREATE INDEX tasks_to_remind ON tasks (due_at) WHERE status = 'open' AND reminder_owed;

@@ -12,6 +12,11 @@ const OWN_COLUMNS = `first_name, last_name, job_title, company, emails, phones, 
   source, owner_id, dedupe_key`;
 const COLUMNS = `${SYNCED_COLUMNS}, ${OWN_COLUMNS}`;
 
+// The team is part of each key. Given `team_id` to filter on, PostgreSQL would read a whole team
+// that is still missing from its statistics, rather than search the keys.
+const teamMatchKeys = (teamId: string, fields: ContactFields) =>
+  matchKeys(fields).map((key) => `${teamId} ${key}`);
+
 export const pullContacts = ({ db, teamId }: TeamScope, since: unknown) =>
   pullPage<Contact>(db, { table: 'contacts', columns: COLUMNS }, teamId, since);
 
@@ -47,8 +52,8 @@ export async function findLookAlikes(
   fields: ContactFields,
 ): Promise<Contact[]> {
   const { rows } = await db.query<Contact>(
-    `SELECT ${COLUMNS} FROM contacts WHERE team_id = $1 AND match_keys && $2 AND status = 'active'`,
-    [teamId, matchKeys(fields)],
+    `SELECT ${COLUMNS} FROM contacts WHERE match_keys && $1 AND status = 'active'`,
+    [teamMatchKeys(teamId, fields)],
   );
   return rows;
 }
@@ -96,7 +101,7 @@ export async function saveContact(stamp: Stamp, contact: ContactDraft): Promise<
       contact.source,
       contact.owner_id,
       dedupeKey(contact),
-      matchKeys(contact),
+      teamMatchKeys(stamp.teamId, contact),
     ],
   );
   stamp.changed('contacts');

@@ -1,33 +1,20 @@
 import { contactLabel } from '@cardhaul/domain';
 import type { AppContext } from '../context';
-import {
-  findOwedReminders,
-  settleReminders,
-  type DueTask,
-  type OwedReminder,
-} from '../db/reminders';
-import type { TeamScope } from '../db/syncedRows';
-import { requireContact } from '../services/contactLookup';
+import { findOwedReminders, settleReminders, type OwedReminder } from '../db/reminders';
 
 const WHY_BY_MAIL =
   'This reminder comes by email because your phone had not synced in time. ' +
   'Open Cardhaul to see your tasks.';
 
-async function describeTask(scope: TeamScope, task: DueTask): Promise<string> {
-  return `${task.title} (${contactLabel(await requireContact(scope, task.contact_id))})`;
-}
-
 async function mailReminder(context: AppContext, { team_id, email, tasks }: OwedReminder) {
-  const scope = { db: context.pool, teamId: team_id };
-  const lines: string[] = [];
-  for (const task of tasks) lines.push(await describeTask(scope, task));
+  const lines = tasks.map(({ title, contact }) => `${title} (${contactLabel(contact)})`);
   await context.mailer.send({
     to: email,
     subject:
       lines.length === 1 ? `Follow-up due: ${lines[0]}` : `${lines.length} follow-ups are due`,
     text: ['Due now:', ...lines.map((line) => `- ${line}`), '', WHY_BY_MAIL].join('\n'),
   });
-  await settleReminders(scope, tasks);
+  await settleReminders({ db: context.pool, teamId: team_id }, tasks);
 }
 
 /** Mails each assignee the due tasks that their phone has not pulled. The next run retries a failure. */

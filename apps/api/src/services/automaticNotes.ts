@@ -1,6 +1,8 @@
 // A value that a merge or a conflict displaces is kept as a note, in a salesperson's words.
 import { randomUUID } from 'node:crypto';
 import {
+  CONTACT_FIELD_LABELS,
+  TASK_FIELD_LABELS,
   contactLabel,
   formatPhone,
   idSchema,
@@ -22,24 +24,15 @@ const CUSTOM_PREFIX = 'custom_values.';
 const EMPTY = '(left empty)';
 const UNKNOWN = '(no longer listed)';
 
-const LABELS = new Map([
-  ['first_name', 'First name'],
-  ['last_name', 'Last name'],
-  ['job_title', 'Job title'],
-  ['company', 'Company'],
-  ['emails', 'Email'],
-  ['phones', 'Phone'],
-  ['websites', 'Website'],
-  ['address', 'Address'],
-  ['event_id', 'Event'],
-  ['tag_ids', 'Tag'],
-  ['title', 'Title'],
-  ['contact_id', 'Contact'],
-  ['assignee_id', 'Assigned to'],
-  ['due_at', 'Due'],
-  ['priority', 'Priority'],
-  ['status', 'Marked as'],
-]);
+const LABELS = new Map(
+  Object.entries({
+    ...CONTACT_FIELD_LABELS,
+    ...TASK_FIELD_LABELS,
+    contact_id: 'Contact',
+    priority: 'Priority',
+    status: 'Marked as',
+  }),
+);
 
 // The server does not know the reader's time zone, so a time says which one it is in.
 const DAY = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
