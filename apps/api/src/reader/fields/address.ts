@@ -63,7 +63,7 @@ function addressLikelihood(phrase: Phrase): number {
     eastAsianUnits: [eastAsianUnits >= (isNumbered ? 2 : 4), 5],
     legalForm: [hasLegalForm(phrase), isNumbered && hasStreet(phrase) ? -1 : -5],
     person: [!isNumbered && isWellKnownName(text), -3],
-    businessWord: [!isNumbered && hasBusinessWord(phrase), -1.5],
+    businessWord: [!isNumbered && hasBusinessWord(phrase), text.includes(',') ? -1 : -2],
     jobWord: [!isNumbered && hasJobWord(phrase), -4],
     identifier: [IDENTIFIER_LABELS.isIn(words) || ENDORSEMENT_WORDS.isIn(words), -2],
     slogan: [isSlogan(phrase), -1.5],

@@ -1,6 +1,14 @@
 import type { Card } from './card';
-import { isGarbled, isHardToRead, likelihoodOf, type Candidate, type Evidence } from './evidence';
-import { echoesBrand, spellsBrand, withRestOfName } from './joinedCompanies';
+import {
+  DOUBTFUL,
+  isConvincing,
+  isGarbled,
+  isHardToRead,
+  likelihoodOf,
+  type Candidate,
+  type Evidence,
+} from './evidence';
+import { echoesBrand, spellsBrand, tradingName, withRestOfName } from './joinedCompanies';
 import {
   hasJobWord,
   hasLegalForm,
@@ -22,6 +30,9 @@ import { ENDORSEMENT_WORDS, ORGANISATION_WORDS, TRADE_WORDS } from './words/comp
 /** Who the card is about, and what else on it reads like a person's name. */
 type People = { name?: Phrase; title?: Phrase; otherNames?: Phrase[] };
 
+/** It outranks its schools, institutes and centres, which are printed with it. */
+const UNIVERSITY = /[uü]ni[vw]er[sz]|大学|大學|대학교/iu;
+
 const PARENT_COMPANY = /^\(?an? .* (?:company|co|enterprise|concern)\b/i;
 
 function wordEvidence(phrase: Phrase, card: Card): Evidence {
@@ -34,6 +45,7 @@ function wordEvidence(phrase: Phrase, card: Card): Evidence {
   return {
     legalForm: [isLegalName, 5],
     organisationWord: [!isLegalName && isOrganisation, 2.7],
+    university: [UNIVERSITY.test(text), 1],
     tradeWord: [!isLegalName && !isOrganisation && TRADE_WORDS.isIn(words), 1.7],
     spellsTheDomain: [isSpelled, 4],
     echoesTheDomain: [!isSpelled && isEchoed && !isGeneric(phrase), 3.2],
@@ -46,6 +58,7 @@ function wordEvidence(phrase: Phrase, card: Card): Evidence {
     place: [isUnproven && !isOrganisation && isPlace(phrase), -4],
     slogan: [isUnproven && isSlogan(phrase), -2.5],
     sentence: [isUnproven && isSentence(phrase), -1.5],
+    endsInSmallLetters: [isUnproven && /\p{Lu}.* \p{Ll}+\.?$/u.test(text), -0.7],
     list: [isUnproven && isList(phrase), -2],
     number: [/\d{3}/.test(text), -2],
     longNumber: [isUnproven && /\d[\d -]{6}/.test(text), -3],
@@ -74,7 +87,10 @@ function layoutEvidence(
         phrase.top < (name?.bottom ?? Infinity),
       0.8,
     ],
-    headsTheAddress: [addresses.some((address) => gapBelow(phrase, address) < 1.5), 1],
+    headsTheAddress: [
+      addresses.some((address) => isConvincing(address) && gapBelow(phrase, address.phrase) < 1.5),
+      1,
+    ],
     largestPrint: [phrase.size > 1.1 && isLargest(phrase, logos), 1.5],
     wholeOfWrappedName: [phrase.parts.length > 0, 0.4 * phrase.parts.length],
     // So is a department, so this counts for little where there is a logo.
@@ -97,11 +113,16 @@ export function companyCandidates(card: Card, people: People = {}): Candidate[] 
   const logos = card.phrases.filter(
     (phrase) => phrase.size > 1.2 && !isGarbled(phrase) && countLetters(phrase.text) > 2,
   );
-  return [...new Set([...card.phrases, ...wrapped])].map((phrase) => ({
+  const candidates = [...new Set([...card.phrases, ...wrapped])].map((phrase) => ({
     phrase,
     likelihood: likelihoodOf(-2.5, {
       ...wordEvidence(phrase, card),
       ...layoutEvidence(phrase, logos, card, people),
     }),
   }));
+  const ownName = people.name && tradingName(people.name, card.phrases);
+  return ownName ? [...candidates, { phrase: ownName, likelihood: DOUBTFUL }] : candidates;
 }
+
+/** A logo that is the company's initial is read as a letter before its name. */
+export const companyText = ({ text }: Phrase) => text.replace(/^(\p{Lu}) (?=\1\p{L}{3})/u, '');

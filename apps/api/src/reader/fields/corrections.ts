@@ -34,6 +34,8 @@ const MARKS: Record<string, Correction> = {
     /[\u3000\ufb00-\ufb06\uff01-\uff5e\u3200-\u3243]/g,
     (form) => form.normalize('NFKC'),
   ],
+  iconAsHanCharacter: [/^\p{sc=Han} ?(?=[\p{sc=Latin}+][\p{sc=Latin}\p{ASCII}]{8,}$)/gu, ''],
+
   dashBetweenDigits: [/(?<=\d ?)[‐‑‒–—−ー一](?= ?\d)/g, '-'],
   bulletsInNumber: [
     /\b\d{3} ?[•|] ?\d{3} ?[•|] ?\d{4}\b/g,

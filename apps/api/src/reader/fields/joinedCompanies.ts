@@ -95,3 +95,10 @@ export function withRestOfName(phrase: Phrase, card: Card): Phrase {
   const goesOn = lower && !isGarbled(lower) && wraps(phrase, lower, card);
   return goesOn ? withRestOfName(joinPhrases(phrase, lower), card) : phrase;
 }
+
+/** Someone who trades under their own name: "Ann Lee" above "Photography". */
+export function tradingName(name: Phrase, phrases: Phrase[]): Phrase | undefined {
+  const trade = below(name, phrases);
+  const isTrade = trade && isGeneric(trade) && hasBusinessWord(trade) && !isFieldOfWork(trade);
+  return isTrade ? joinPhrases(name, trade) : undefined;
+}

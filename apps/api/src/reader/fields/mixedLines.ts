@@ -5,6 +5,7 @@ import {
   hasLegalForm,
   isDepartment,
   isFieldOfWork,
+  isOnlyDegrees,
   isPlace,
   isTitle,
 } from './kinds';
@@ -66,6 +67,7 @@ function areNameAndTitle(first: Phrase, second: Phrase): boolean {
 function holdDifferentFields(first: Phrase, second: Phrase): boolean {
   return (
     (isTitle(second) && isPerson(first)) ||
+    (isFieldOfWork(second) && !hasLegalForm(second) && isKnownPerson(first)) ||
     (isTitle(first) && (isKnownPerson(second) || isCompany(second))) ||
     (hasLegalForm(first) && !hasDigit(first.text) && hasDigit(second.text)) ||
     (hasDigit(first.text) && IDENTIFIER_LABELS.begins(second.words))
@@ -76,7 +78,7 @@ function holdDifferentFields(first: Phrase, second: Phrase): boolean {
 function holdDifferentEastAsianFields(first: Phrase, second: Phrase): boolean {
   const endsCompany = isCompany(first) && !hasLegalForm(second);
   return (
-    (JOB_WORDS.ends(first.words) && isPerson(second)) ||
+    (JOB_WORDS.ends(first.words) && (isPerson(second) || isOnlyDegrees(second))) ||
     (isPerson(first) && (isTitle(second) || isDepartment(second))) ||
     (isDepartment(first) && !isTitle(first) && isTitle(second)) ||
     (endsCompany && (isTitle(second) || isDepartment(second)))

@@ -12,16 +12,16 @@ import {
 } from '@cardhaul/domain';
 import type { z } from 'zod';
 
-const SINGLE_FIELDS = ['first_name', 'last_name', 'job_title', 'company', 'address'] as const;
+export const SINGLE_FIELDS = [
+  'first_name',
+  'last_name',
+  'job_title',
+  'company',
+  'address',
+] as const;
+export type SingleField = (typeof SINGLE_FIELDS)[number];
 
 export const rounded = (share: number) => Math.round(share * 100) / 100;
-
-/** With a space after each abbreviation, and no comma at the end or brackets around the whole. */
-export const fieldText = (text: string) =>
-  text
-    .replace(/(?<=\p{Ll}\.)(?=\p{Lu}\p{Ll})/gu, ' ')
-    .replace(/[ ,&]+$/, '')
-    .replace(/^[("“]([^()]*)[)"”]$/, '$1');
 
 function savable({ value, confidence }: ReadValue, schema: z.ZodType<string | null>): ReadValue[] {
   const saved = schema.safeParse(value).data;

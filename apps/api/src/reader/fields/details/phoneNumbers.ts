@@ -16,6 +16,9 @@ const DATE =
   /^(?:[0-3]?\d[./-]){2}(?:19|20)\d\d\b|^(?:19|20)\d\d(?:[./-][0-3]?\d){2}\b(?![ .-]?\d)/;
 const YEARS = /^(?:19|20)\d\d ?[-/] ?(?:19|20)\d\d$/;
 
+/** Chinese traders print their UnionPay card. */
+const BANK_CARD = /^62\d\d(?: ?\d{4}){3}/;
+
 const nationalDigits = (number: string) =>
   phoneDigits(number.replace(/^\(? ?(?:\+|00) ?\d{1,3}\b/, '').replace('(0)', ''));
 
@@ -62,7 +65,7 @@ function withExtension(printed: PrintedNumber, text: string): PrintedNumber {
 
 export function findPrintedNumbers(text: string): PrintedNumber[] {
   return [...text.matchAll(DIGIT_RUN)]
-    .filter(([run]) => ![TIMES, DATE, YEARS].some((pattern) => pattern.test(run)))
+    .filter(([run]) => ![TIMES, DATE, YEARS, BANK_CARD].some((pattern) => pattern.test(run)))
     .flatMap(({ 0: run, index }) =>
       divideRun(run, index).map((printed, _, [first = printed]) =>
         withSharedPrefix(printed, first),

@@ -37,7 +37,10 @@ function phoneLikelihood(
     nearIdentifierLabel: [!isLabelled && IDENTIFIER_LABELS.isIn(lastWords), -3],
     afterUnknownAcronym: [!isLabelled && /(?:^|\P{Lu} )[A-Z]{2,5}[ .:#]*$/u.test(opening), -1],
     afterBareNumberWord: [!isLabelled && NUMBER_WORDS.ends(caption), -3],
-    afterPostalLabel: [POSTAL_LABELS.ends(lastWords) && phoneDigits(number).length < 10, -8],
+    afterPostalLabel: [
+      POSTAL_LABELS.ends(lastWords) && (!isInUse || phoneDigits(number).length < 10),
+      -8,
+    ],
     shapedLikeAPostcode: [
       POSTCODE_SHAPE.test(number) && (countLetters(text) > 8 || text.includes('〒')),
       -3.5,

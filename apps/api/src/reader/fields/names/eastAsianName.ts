@@ -2,7 +2,8 @@ import { hasHangul } from '../scripts';
 import { EAST_ASIAN_SURNAMES, JAPANESE_SURNAME_ENDINGS } from '../words/eastAsianSurnames';
 import type { PersonName } from './personName';
 
-const COURTESY = / ?(?:(?:[工理医農]学)?博士|硕士|碩士|先生|女士|小姐|様|박사|님)$/;
+const COURTESY =
+  / ?(?:(?:[工理医農]学)?博士|硕士|碩士|先生|女士|小姐|様|(?:(?:공|이|의|법|문|경영)학)?박사|님)$/;
 /** A given name for use abroad, printed beside the real one. */
 const WESTERN_NAME = / ?\(?[A-Z][a-z]{2,}\)?$|^[A-Z][a-z]{2,} ?/;
 const NAME_SHAPE =

@@ -8,7 +8,7 @@ const ASIDES = /\([^)]*\)?|["“][^"”]*["”]|'\d\d\b|\b(?:she|he|they) ?\/ ?(
 
 /** "C.A." is someone's initials, though "CA" is an honorific. */
 const isHonorific = (word: string) =>
-  !/^(?:\p{L}\.)+$/u.test(word) && HONORIFICS.covers(wordsOf(word));
+  !/^(?:\p{Lu}\.)+$/u.test(word) && HONORIFICS.covers(wordsOf(word));
 
 /** Unlisted degrees are told by their capitals: "FRSA", "M.Ed.", "CEnv". */
 const looksLikeDegree = (word: string) =>

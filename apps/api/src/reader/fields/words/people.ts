@@ -6,7 +6,7 @@ mr, mrs, ms, miss, mx, dr, prof, professor, assoc prof, asst prof, sir, dame, re
 col, lt, maj, cdr, brig, sgt, engr, eng, er, ar, adv, atty, ca, cs, cma, shri, smt, herr, frau, dipl, ing,
 dipl inf, dipl inform, dipl kfm, dipl kffr, dipl phys, dipl chem, dipl math, dipl psych, dipl wirt,
 dipl wirtsch, dipl betriebswirt, fh, univ, med, dent, vet, rer nat, rer pol, dr phil, jur, iur, techn,
-habil, mag, mmag, ddr, mme, mlle, maître, docteur, pr, sr, sra, srta, dra, lic, licda, lcdo, lcda, arq,
+habil, ppa, i v, i a, mag, mmag, ddr, mme, mlle, maître, docteur, pr, sr, sra, srta, dra, lic, licda, lcdo, lcda, arq,
 mtro, mtra, profa, enga, dott, dottssa, ssa, avv, arch, geom, rag, sig, sigra, ir, drs, dhr, mevr, mgr, inż,
 hab, lek, adw, bc, doc, mudr, judr, phdr, rndr, mvdr, av, uzm, op dr, yrd, öğr, dt, müh, dato, datuk,
 datin, tan sri, haji, hj, hjh, encik, puan, ths, pgs, dña, alhaji, chief, barr`);
@@ -20,7 +20,7 @@ msc, bsc, ms, bs, ba, ma, mfa, bfa, mphil, meng, beng, btech, mtech, be, me, bco
 bpharm, mpharm, llb, llm, jd, cpa, cfa, cfp, clu, chfc, cma, cia, aca, fca, acca, fcca, acma, fcs, acs, frm,
 caia, pe, peng, ceng, cpeng, mice, miet, mimeche, mieaust, mrics, frics, riba, aia, leed, leed ap, pmp,
 cissp, cisa, ccna, ccie, mcse, csm, sphr, shrm, cipd, mcips, cscp, gri, crs, abr, ccim, sres, obe, mbe,
-cbe, qc, kc`);
+cbe, qc, kc, 博士, 修士, 硕士, 碩士, 工学, 理学, 医学, 박사, 석사, 공학, 이학, 의학, 경영학`);
 
 /** Small words that begin a family name. */
 export const NAME_PARTICLES = new WordList(`
