@@ -141,7 +141,7 @@ export async function seedDemoDirectory(context: AppContext, owner: Caller, staf
       createEvent(write, { ...event, ...dates, id: eventId }),
     );
     for (const [turn, person] of met.entries()) {
-      const time = addMinutes(addDays(start, 1), -25 - turn * 100);
+      const time = addMinutes(addDays(start, turn < 6 ? 1 : 0), -25 - turn * 14);
       await meet(context, staff[turn % staff.length] ?? owner, {
         person,
         eventId,

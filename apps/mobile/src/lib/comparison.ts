@@ -1,16 +1,11 @@
 import { CONTACT_FIELD_LABELS, formatPhone, shortWebsite } from '@cardhaul/domain';
 import type { Contact, CustomField, DuplicatePair, Tag, TeamEvent } from '@cardhaul/domain';
-import { formatDay } from './dates';
+import { customText } from './contactDetails';
 
 type Setup = { tags: readonly Tag[]; events: readonly TeamEvent[]; fields: readonly CustomField[] };
 
 /** `field` is named as in a merge's lost values. */
 export type ComparedField = { field: string; label: string; texts: string[] };
-
-function customText({ custom_values }: Contact, { id, type }: CustomField) {
-  const value = custom_values.find(({ field_id }) => field_id === id)?.value;
-  return value && type === 'date' ? formatDay(value) : value;
-}
 
 function textsByField(
   contact: Contact,
@@ -23,7 +18,8 @@ function textsByField(
     job_title,
     company,
     address,
-    emails: contact.emails.join('\n'),
+    // The invisible space lets an address wrap at its @ in a narrow column.
+    emails: contact.emails.join('\n').replaceAll('@', '\u200b@'),
     phones: contact.phones.map(({ number }) => formatPhone(number)).join('\n'),
     websites: contact.websites.map(shortWebsite).join('\n'),
     event_id: events.find(({ id }) => id === contact.event_id)?.name,

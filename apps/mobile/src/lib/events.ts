@@ -53,4 +53,4 @@ export function formatEventDates({ start_date, end_date }: TeamEvent): string {
 }
 
 export const describeEvent = (event: TeamEvent) =>
-  [formatEventDates(event), event.location].filter(Boolean).join(' · ');
+  [formatEventDates(event), event.location].filter(Boolean).join(', ');

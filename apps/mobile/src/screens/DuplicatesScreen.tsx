@@ -1,7 +1,7 @@
 import { canManage } from '@cardhaul/domain';
-import { CleanUpList } from '../components/duplicates/CleanUpList';
-import { ManagersOnly } from '../components/duplicates/ManagersOnly';
-import { PairCard } from '../components/duplicates/PairCard';
+import { CleanUpList } from '../components/cleanUp/CleanUpList';
+import { ManagersOnly } from '../components/cleanUp/ManagersOnly';
+import { PairCard } from '../components/cleanUp/PairCard';
 import { EmptyState } from '../components/EmptyState';
 import { useLikelyDuplicates } from '../hooks/useLikelyDuplicates';
 import { useMembership } from '../hooks/useMembership';

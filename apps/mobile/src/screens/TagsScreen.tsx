@@ -34,7 +34,7 @@ export function TagsScreen({ navigation }: ScreenProps<'Tags'>) {
                 key={tag.id}
                 label={tag.name}
                 leading={<TagDot colour={tag.colour} />}
-                value={plural(contactCount(tag.id), 'contact')}
+                detail={plural(contactCount(tag.id), 'contact')}
                 onPress={canManage(role) ? () => edit(tag.id) : undefined}
               />
             ))}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLiveTagIds } from '../../hooks/useLiveTagIds';
 import { useRecords } from '../../hooks/useRecords';
 import { sortTags } from '../../lib/tags';
 import { spacing } from '../../theme';
@@ -16,7 +17,8 @@ type Props = {
 
 export function TagsField({ value, onChange, label = 'Tags', error }: Props) {
   const [open, setOpen] = useState(false);
-  const chosen = sortTags(useRecords('tags').filter((tag) => value.includes(tag.id)));
+  const ids = useLiveTagIds(value);
+  const chosen = sortTags(useRecords('tags').filter((tag) => ids.includes(tag.id)));
   return (
     <>
       <PickerField

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAfterSheet } from '../../hooks/useAfterSheet';
+import { useLiveTagIds } from '../../hooks/useLiveTagIds';
 import { useRecords } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { findTagNamed, nextTagColour, sortTags } from '../../lib/tags';
@@ -28,6 +29,7 @@ const searchKey = (name: string) => foldText(tagNameKey(name));
 
 /** Ticks tags, and creates one from a name that the team does not have yet. */
 export function TagsSheet({ value, onChange, onDone, doneLabel = 'Done', ...sheet }: Props) {
+  const chosen = useLiveTagIds(value);
   const tags = useRecords('tags');
   const { create } = useWorkspace();
   const [typed, setTyped] = useState('');
@@ -40,14 +42,14 @@ export function TagsSheet({ value, onChange, onDone, doneLabel = 'Done', ...shee
   const name = tidyLine(typed);
   const namesake = findTagNamed(tags, name);
   const offered = sortTags(tags.filter((tag) => searchKey(tag.name).includes(searchKey(name))));
-  const isFull = value.length >= LIMITS.tagsPerContact;
+  const isFull = chosen.length >= LIMITS.tagsPerContact;
 
   async function tickTyped(): Promise<string[]> {
-    if (!name || isFull) return value;
+    if (!name || isFull) return chosen;
     const id =
       namesake?.id ??
       (await create('tags', { name, category: 'other', colour: nextTagColour(tags) }));
-    const ticked = unique([...value, id]);
+    const ticked = unique([...chosen, id]);
     onChange(ticked);
     setTyped('');
     return ticked;
@@ -55,11 +57,11 @@ export function TagsSheet({ value, onChange, onDone, doneLabel = 'Done', ...shee
   const add = useAction("Couldn't create the tag", tickTyped);
   const finish = useAction("Couldn't create the tag", async () => {
     // A name that finds no tag can only be meant as a new one, so it is not dropped.
-    const ticked = offered.length === 0 ? await tickTyped() : value;
+    const ticked = offered.length === 0 ? await tickTyped() : chosen;
     closeThen(() => onDone?.(ticked));
   });
   const toggle = (id: string) =>
-    onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
+    onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
 
   return (
     <Sheet
@@ -87,8 +89,8 @@ export function TagsSheet({ value, onChange, onDone, doneLabel = 'Done', ...shee
             role="checkbox"
             label={tag.name}
             leading={<TagDot colour={tag.colour} />}
-            checked={value.includes(tag.id)}
-            disabled={isFull && !value.includes(tag.id)}
+            checked={chosen.includes(tag.id)}
+            disabled={isFull && !chosen.includes(tag.id)}
             onPress={() => toggle(tag.id)}
           />
         ))}

@@ -1,0 +1,45 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useRefresh } from '../../hooks/useRefresh';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { spacing } from '../../theme';
+import { Loading } from '../Loading';
+import { Screen } from '../Screen';
+import { ScrollScreen } from '../ScrollScreen';
+import { OfflineBanner } from '../sync/OfflineBanner';
+import { Text } from '../Text';
+
+type Props<Item> = FlashListProps<Item> & { title: string; introduction: string; empty: ReactNode };
+
+/** The frame of the lists of likely duplicates and of deleted contacts, which can both be long. */
+export function CleanUpList<Item>({ title, introduction, empty, ...list }: Props<Item>) {
+  const { hasPulled } = useSyncStatus();
+  const refresh = useRefresh();
+  const paddingBottom = useBottomInset() + spacing.lg;
+
+  if (!list.data?.length) {
+    return (
+      <ScrollScreen title={title} banner={<OfflineBanner />} refresh={refresh}>
+        {hasPulled ? empty : <Loading label="Loading contacts" />}
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen title={title} banner={<OfflineBanner />}>
+      <FlashList
+        {...list}
+        {...refresh}
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          <Text variant="detail" colour="mutedText" style={styles.introduction}>
+            {introduction}
+          </Text>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ introduction: { padding: spacing.lg } });
