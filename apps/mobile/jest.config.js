@@ -14,7 +14,10 @@ const projectFor = (platform) => ({
   roots: ['<rootDir>/test'],
   testMatch: ['<rootDir>/test/{screens,device}/*.test.{ts,tsx}'],
   testEnvironment: '<rootDir>/test/support/jest/environment.ts',
-  setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUp.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/jest/setUp.ts',
+    '<rootDir>/test/support/jest/testingLibrary.ts',
+  ],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED.join('|')})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',

@@ -18,11 +18,5 @@ export function Loading({ label }: Props) {
 }
 
 const styles = StyleSheet.create({
-  room: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-    padding: spacing.xl,
-  },
+  room: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fonts, spacing } from '../theme';
+import { spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { RowWords } from './RowWords';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,16 +37,7 @@ export function Row({
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={destructive ? 'danger' : 'accent'} /> : leading}
-      <View style={styles.words}>
-        <Text colour={destructive ? 'danger' : 'text'} style={styles.label}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="detail" colour="mutedText">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowWords label={label} detail={detail} weight="medium" destructive={destructive} />
       {value ? (
         <Text variant="detail" colour="mutedText" numberOfLines={1} style={styles.value}>
           {value}
@@ -73,7 +65,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  words: { flex: 1 },
-  label: { fontFamily: fonts.medium },
   value: { maxWidth: '40%' },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
+import { RowWords } from './RowWords';
 import { Tick } from './Tick';
 import { Touchable } from './Touchable';
 
@@ -44,16 +44,12 @@ export function SheetRow({
       {...press}
     >
       {icon ? <IconTile icon={icon} tone={destructive ? 'danger' : 'accent'} size={38} /> : leading}
-      <View style={styles.words}>
-        <Text variant={checked ? 'strong' : 'body'} colour={destructive ? 'danger' : 'text'}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="detail" colour="mutedText">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowWords
+        label={label}
+        detail={detail}
+        weight={checked ? 'semibold' : 'regular'}
+        destructive={destructive}
+      />
       {role === 'checkbox' && <Tick checked={Boolean(checked)} />}
       {role === 'radio' && checked && <Icon name="checkmark" size={22} colour="accent" />}
     </Touchable>
@@ -68,5 +64,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  words: { flex: 1 },
 });

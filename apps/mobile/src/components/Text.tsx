@@ -11,7 +11,7 @@ export function Text({ variant = 'body', colour = 'text', centred, style, ...res
       maxFontSizeMultiplier={2}
       style={[
         textStyles[variant],
-        { color: colours[colour] },
+        { color: colours[colour], minWidth: 0 },
         centred && { textAlign: 'center' },
         style,
       ]}

@@ -10,10 +10,14 @@ type Work = { userId: string; tasks: readonly Task[]; contacts: readonly Contact
 // iOS keeps only 64. Later ones take their place as these are done or shown.
 const MOST_REMINDERS = 60;
 
-function reminderFor(task: Task, contacts: readonly Contact[]): Reminder {
-  const contact = contacts.find(({ id }) => id === task.contact_id);
-  const body = contact ? `Due now for ${contactLabel(contact)}` : 'Due now';
-  return { taskId: task.id, title: task.title, body, dueAt: task.due_at };
+function remindersFor(tasks: Task[], everyone: readonly Contact[]): Reminder[] {
+  const contactIds = new Set(tasks.map((task) => task.contact_id));
+  const contacts = everyone.filter(({ id }) => contactIds.has(id));
+  return tasks.map((task) => {
+    const contact = contacts.find(({ id }) => id === task.contact_id);
+    const body = contact ? `Due now for ${contactLabel(contact)}` : 'Due now';
+    return { taskId: task.id, title: task.title, body, dueAt: task.due_at };
+  });
 }
 
 const isSame = (first: Reminder, second: Reminder) =>
@@ -26,11 +30,8 @@ async function bringInLine({ notifications, now }: Device, { userId, tasks, cont
   const scheduled = await notifications.scheduled();
   const time = now().toISOString();
   const mine = tasks.filter((task) => task.status === 'open' && task.assignee_id === userId);
-  const wanted = mine
-    .filter((task) => task.due_at > time)
-    .sort(byDueTime)
-    .slice(0, MOST_REMINDERS)
-    .map((task) => reminderFor(task, contacts));
+  const upcoming = mine.filter((task) => task.due_at > time).sort(byDueTime);
+  const wanted = remindersFor(upcoming.slice(0, MOST_REMINDERS), contacts);
 
   // Android may show a reminder some minutes late, so one whose time has passed is left to come.
   const isRunningLate = ({ taskId, dueAt }: Reminder) =>

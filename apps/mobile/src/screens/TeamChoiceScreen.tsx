@@ -27,7 +27,7 @@ export function TeamChoiceScreen({ inviteCode }: Props) {
   const { control, way, chooseWay, submit } = useTeamChoiceForm(inviteCode);
   const lastField = { control, returnKeyType: 'go', onSubmitEditing: () => submit.run() } as const;
   return (
-    <EntryScreen {...(inviteCode && way === 'join' ? INVITATION : CHOICE)}>
+    <EntryScreen compact {...(inviteCode && way === 'join' ? INVITATION : CHOICE)}>
       <Segments options={WAYS} value={way} onChange={chooseWay} />
       <FormTextField
         control={control}
@@ -42,7 +42,7 @@ export function TeamChoiceScreen({ inviteCode }: Props) {
           name="name"
           label="Team name"
           kind="name"
-          placeholder="Your company or crew"
+          placeholder="Such as your company"
         />
       )}
       {way === 'join' && (

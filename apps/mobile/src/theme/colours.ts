@@ -17,12 +17,12 @@ export const lightColours = {
   thumb: '#FFFFFF',
   border: '#DCE6E4',
   /** Marks out a control, so it keeps a contrast of 3 with what is behind it. */
-  outline: '#84979A',
+  outline: '#7D9093',
   scrim: 'rgba(10, 22, 24, 0.5)',
 
   text: '#0A1618',
   mutedText: '#526264',
-  placeholder: '#647476',
+  placeholder: '#617173',
 
   /** Only ever means "check this". */
   amber: '#9A4A06',

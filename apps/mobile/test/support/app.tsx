@@ -1,16 +1,6 @@
-import {
-  cleanupAsync,
-  configure,
-  renderAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { cleanupAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { createPhone } from './phone';
-
-// Generous, for a loaded machine. A passing test never waits this long.
-configure({ asyncUtilTimeout: Number(process.env.TEST_WAIT_MS ?? 45_000) });
-afterEach(cleanupAsync);
 
 /** Starts the whole app on a phone, closing any that is running: one phone is in hand at a time. */
 export async function launchApp(phone = createPhone()) {

@@ -36,7 +36,7 @@ export async function type(label, text) {
 }
 
 export async function toggle(label) {
-  const control = await screen.findByRole('switch', { name: label });
+  const control = await screen.findByLabelText(label);
   await fireEventAsync(control, 'valueChange', !(control.props.value ?? control.props.on));
 }
 

@@ -8,13 +8,14 @@ import { radius, shadows, spacing, type Theme } from '../../theme';
 import { Text } from '../Text';
 import { Logo } from './Logo';
 
-type Props = { title: string; message: string; children: ReactNode };
+/** `compact` shrinks the brand to its logo, to leave a small phone room for a longer form. */
+type Props = { title: string; message: string; compact?: boolean; children: ReactNode };
 
 // From the caret down past the field's message and the button under it.
 const ROOM_UNDER_CARET = 140;
 
 /** The frame of every screen outside a team: the brand on its backdrop, over a raised card. */
-export function EntryScreen({ title, message, children }: Props) {
+export function EntryScreen({ title, message, compact, children }: Props) {
   const styles = useStyles(stylesFor);
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -25,13 +26,17 @@ export function EntryScreen({ title, message, children }: Props) {
         contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
       >
         <View style={styles.brand}>
-          <Logo size={84} />
-          <Text variant="display" colour="onBrand" style={styles.name}>
-            Cardhaul
-          </Text>
-          <Text colour="onBrandMuted" centred style={styles.line}>
-            Every card your team collects, in one place.
-          </Text>
+          <Logo size={compact ? 64 : 84} />
+          {!compact && (
+            <>
+              <Text variant="display" colour="onBrand" style={styles.name}>
+                Cardhaul
+              </Text>
+              <Text colour="onBrandMuted" centred style={styles.line}>
+                Every card your team collects, in one place.
+              </Text>
+            </>
+          )}
         </View>
         <Animated.View entering={FadeInDown} style={styles.card}>
           <View style={styles.words}>

@@ -107,8 +107,13 @@ const styles = StyleSheet.create({
   besideTick: { paddingLeft: 0 },
   summary: { gap: spacing.sm },
   heading: { gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexBasis: 150 },
   struckOut: { textDecorationLine: 'line-through' },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.xs },
   facts: {

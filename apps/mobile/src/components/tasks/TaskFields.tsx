@@ -1,5 +1,6 @@
 import type { TaskPriority } from '@cardhaul/domain';
 import { useController, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { toDay } from '../../lib/dates';
 import { quickDueTimes, type TaskFormValues } from '../../lib/taskForm';
@@ -36,6 +37,9 @@ export function TaskFields({ control }: Props) {
         label="Title"
         placeholder="What needs doing?"
         returnKeyType="done"
+        multiline
+        submitBehavior="blurAndSubmit"
+        style={styles.title}
       />
       <QuickChoices choices={COMMON_TITLES} value={title.value} onChange={title.onChange} />
       <DateField
@@ -59,3 +63,8 @@ export function TaskFields({ control }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Starts at one line, and grows with a long title.
+  title: { minHeight: 0 },
+});

@@ -22,10 +22,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The app redraws whenever the real API answers, which no `act` can enclose, so React must not
-// expect one. Testing Library's automatic set-up would switch this back on.
-globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
-
 // Seeing Node's Buffer, which no phone has, @exodus/bytes expects Node's TextDecoder beside it.
 globalThis.TextDecoder = TextDecoder;

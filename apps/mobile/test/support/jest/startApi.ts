@@ -4,5 +4,4 @@ import { startApiProcess } from '../../../../api/test/support/apiProcess';
 export default async function startApi() {
   globalThis.apiProcess = await startApiProcess({ stores: true });
   process.env.TEST_API_URL = globalThis.apiProcess.url;
-  process.env.TEST_DATABASE_URL = globalThis.apiProcess.databaseUrl;
 }
