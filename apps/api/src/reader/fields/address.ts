@@ -3,7 +3,7 @@ import { hasBusinessWord, hasJobWord, hasLegalForm, isPlace, isSlogan } from './
 import { after, areAligned, below } from './layout';
 import { parseName } from './names/parseName';
 import { joinPhrases, sharesPrint, slicePhrase, trimPhrase, type Phrase } from './phrase';
-import { hasDigit, hasEastAsian } from './scripts';
+import { hasDigit, hasEastAsian, shareScript } from './scripts';
 import { splitWords } from './wordList';
 import { ADDRESS_LABELS, PREMISES_WORDS, STREET_WORDS } from './words/addresses';
 import { ENDORSEMENT_WORDS } from './words/companies';
@@ -78,45 +78,43 @@ const COULD_BELONG = 0.17;
 const UNMISTAKABLE = 0.95;
 
 /** A line that says nothing, such as a village's name, belongs if the address goes on under it. */
+function liesWithin(address: Phrase, line: Phrase, lines: Phrase[]): boolean {
+  const saysSomething = [hasBusinessWord, hasLegalForm, hasJobWord].some((has) => has(line));
+  const isModest = line.words.length <= 4 && line.size < 1.15;
+  return (
+    !saysSomething && isModest && !hasPostcode(address) && below(line, lines, 1.5) !== undefined
+  );
+}
+
 function lineUnder(address: Phrase, lines: Phrase[], phrases: Phrase[]): Phrase | undefined {
   const lower = below(address, phrases);
-  if (!lower || !(areAligned(address, lower) || address.isRemnant || lower.isRemnant))
-    return undefined;
-  if (lines.includes(lower)) return lower;
-  const isBetween = lower.words.length <= 4 && !hasPostcode(address) && below(lower, lines, 1.5);
-  return isBetween &&
-    !hasBusinessWord(lower) &&
-    !hasLegalForm(lower) &&
-    !hasJobWord(lower) &&
-    lower.size < 1.15
+  if (!lower) return undefined;
+  const isInColumn = areAligned(address, lower) || address.isRemnant || lower.isRemnant;
+  return isInColumn && (lines.includes(lower) || liesWithin(address, lower, lines))
     ? lower
     : undefined;
 }
 
 function startsAnother(next: Phrase, last: Phrase, address: Phrase): boolean {
-  const isComplete =
+  const hasEnded =
     (hasStreet(address) && hasPostcode(last) && !hasEastAsian(last.text)) ||
     COUNTRIES.ends(last.words);
+  const listsBranches = [last, next].every((line) => line.isRemnant && hasStreet(line));
+  const isLabelled = withoutLabel(next) !== next;
   return (
-    withoutLabel(next) !== next ||
-    (isComplete && hasDigit(next.text)) ||
-    [last, next].every((line) => line.isRemnant && hasStreet(line)) ||
-    hasEastAsian(next.text) !== hasEastAsian(last.text)
+    (hasEnded && hasDigit(next.text)) ||
+    listsBranches ||
+    isLabelled ||
+    !shareScript(next.text, last.text)
   );
 }
 
-function addressFrom(first: Phrase, lines: Phrase[], phrases: Phrase[]): Phrase {
-  let [address, last] = [first, first];
-  for (;;) {
-    const next = after(last, lines, 2) ?? lineUnder(address, lines, phrases);
-    if (!next || sharesPrint(next, address) || startsAnother(next, last, address)) return address;
-    address = joinPhrases(
-      address,
-      next,
-      address.text.endsWith(',') || hasEastAsian(next.text) ? ' ' : ', ',
-    );
-    last = next;
-  }
+function withRestOfAddress(address: Phrase, lines: Phrase[], phrases: Phrase[]): Phrase {
+  const last = address.parts.at(-1) ?? address;
+  const next = after(last, lines, 2) ?? lineUnder(address, lines, phrases);
+  if (!next || sharesPrint(next, address) || startsAnother(next, last, address)) return address;
+  const separator = address.text.endsWith(',') || hasEastAsian(next.text) ? ' ' : ', ';
+  return withRestOfAddress(joinPhrases(address, next, separator), lines, phrases);
 }
 
 /** Every block of lines that could be an address, each joined into one phrase. */
@@ -126,7 +124,7 @@ export function addressCandidates(phrases: Phrase[]): Candidate[] {
   for (const line of lines) {
     if (addresses.some((address) => sharesPrint(address, line))) continue;
     // A town above an address is the heading of that office.
-    addresses.push(PLACES.covers(line.words) ? line : addressFrom(line, lines, phrases));
+    addresses.push(PLACES.covers(line.words) ? line : withRestOfAddress(line, lines, phrases));
   }
   return addresses.map((phrase) => ({
     phrase,

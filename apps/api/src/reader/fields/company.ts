@@ -31,7 +31,7 @@ import { ENDORSEMENT_WORDS, ORGANISATION_WORDS, TRADE_WORDS } from './words/comp
 type People = { name?: Phrase; title?: Phrase; otherNames?: Phrase[] };
 
 /** It outranks its schools, institutes and centres, which are printed with it. */
-const UNIVERSITY = /[uü]ni[vw]er[sz]|大学|大學|대학교/iu;
+const UNIVERSITY = /[uü]ni[vw]er[sz][iy][td]|大学|大學|대학교/iu;
 
 const PARENT_COMPANY = /^\(?an? .* (?:company|co|enterprise|concern)\b/i;
 
@@ -45,7 +45,7 @@ function wordEvidence(phrase: Phrase, card: Card): Evidence {
   return {
     legalForm: [isLegalName, 5],
     organisationWord: [!isLegalName && isOrganisation, 2.7],
-    university: [UNIVERSITY.test(text), 1],
+    university: [UNIVERSITY.test(text), 2],
     tradeWord: [!isLegalName && !isOrganisation && TRADE_WORDS.isIn(words), 1.7],
     spellsTheDomain: [isSpelled, 4],
     echoesTheDomain: [!isSpelled && isEchoed && !isGeneric(phrase), 3.2],
@@ -70,41 +70,39 @@ function wordEvidence(phrase: Phrase, card: Card): Evidence {
   };
 }
 
-function layoutEvidence(
-  phrase: Phrase,
-  logos: Phrase[],
-  { phrases, addresses, isBadge }: Card,
-  { name, title, otherNames = [] }: People,
-): Evidence {
-  const adjoins = (other?: Phrase) => other !== undefined && gapBetween(other, phrase) < 3;
-  const repeatsLogo = (logo: Phrase) =>
+function layoutEvidence(phrase: Phrase, logos: Phrase[], { phrases, addresses }: Card): Evidence {
+  const isRepeated = (logo: Phrase) =>
     !sharesPrint(logo, phrase) && brandEchoes(logo.words.join(''), phrase.words);
+  const isHigher = (other: Phrase) => other.side === phrase.side && other.bottom <= phrase.top;
+  const isUnder = (address: Candidate) =>
+    isConvincing(address) && gapBelow(phrase, address.phrase) < 1.5;
   return {
-    repeatsTheLogo: [logos.some(repeatsLogo), 1],
+    repeatsTheLogo: [logos.some(isRepeated), 1],
     largePrint: [phrase.size > 1, Math.min(4 * (phrase.size - 1), 1.4)],
-    headsTheCard: [
-      phrases.every((other) => other.side !== phrase.side || other.bottom > phrase.top) &&
-        phrase.top < (name?.bottom ?? Infinity),
-      0.8,
-    ],
-    headsTheAddress: [
-      addresses.some((address) => isConvincing(address) && gapBelow(phrase, address.phrase) < 1.5),
-      1,
-    ],
     largestPrint: [phrase.size > 1.1 && isLargest(phrase, logos), 1.5],
+    headsTheCard: [phrase.size >= 1 && !phrases.some(isHigher), 0.8],
+    headsTheAddress: [addresses.some(isUnder), 1],
     wholeOfWrappedName: [phrase.parts.length > 0, 0.4 * phrase.parts.length],
-    // So is a department, so this counts for little where there is a logo.
-    underTitle: [
-      !isBadge && title !== undefined && gapBelow(title, phrase) < 4,
-      logos.length > 0 ? 0.5 : 2.2,
-    ],
-    byWearer: [isBadge && (adjoins(name) || adjoins(title)), 4],
-    anotherName: [otherNames.includes(phrase), -1.8],
-    nickname: [
-      isBadge && name !== undefined && phrase.size > name.size && phrase.words.length === 1,
-      -5,
-    ],
     besideContactDetail: [phrase.isRemnant, -1],
+  };
+}
+
+function peopleEvidence(
+  phrase: Phrase,
+  people: People,
+  isBadge: boolean,
+  hasLogo: boolean,
+): Evidence {
+  const { name, title, otherNames = [] } = people;
+  const adjoinsPerson = [name, title].some((other) => other && gapBetween(other, phrase) < 3);
+  const isUnderTitle = title !== undefined && gapBelow(title, phrase) < 4;
+  const isLargerThanName = name !== undefined && phrase.size > name.size;
+  return {
+    // A department stands there too, so this counts for little where there is a logo.
+    underTitle: [!isBadge && isUnderTitle, hasLogo ? 0.5 : 2.2],
+    byWearer: [isBadge && adjoinsPerson, 4],
+    nickname: [isBadge && isLargerThanName && phrase.words.length === 1, -5],
+    anotherName: [otherNames.includes(phrase), -1.8],
   };
 }
 
@@ -117,7 +115,8 @@ export function companyCandidates(card: Card, people: People = {}): Candidate[] 
     phrase,
     likelihood: likelihoodOf(-2.5, {
       ...wordEvidence(phrase, card),
-      ...layoutEvidence(phrase, logos, card, people),
+      ...layoutEvidence(phrase, logos, card),
+      ...peopleEvidence(phrase, people, card.isBadge, logos.length > 0),
     }),
   }));
   const ownName = people.name && tradingName(people.name, card.phrases);

@@ -14,7 +14,7 @@ type PrintedWord = Sighting & { printed: string; start: number };
 const CLEARLY_READ = 0.9;
 const SHORTEST_CHECKED = 3;
 
-const WELL_KNOWN: Sighting[] = [...FREE_MAIL_BRANDS, 'info', 'sales', 'com', 'net', 'org'].map(
+const WELL_KNOWN: Sighting[] = [...FREE_MAIL_BRANDS, 'info', 'com', 'net', 'org'].map(
   (letters) => ({ letters, legibility: 1, inAddress: false }),
 );
 

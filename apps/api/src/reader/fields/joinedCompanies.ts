@@ -13,7 +13,7 @@ import {
 } from './kinds';
 import { after, areAligned, areOneSize, below } from './layout';
 import { joinPhrases, type Phrase } from './phrase';
-import { hasEastAsian, isAllCapitals } from './scripts';
+import { isAllCapitals, shareScript } from './scripts';
 import { brandEchoes, brandSpells } from './spelling';
 import { LEGAL_FORMS, ORGANISATION_WORDS } from './words/companies';
 import { LINKING_WORDS } from './words/prose';
@@ -48,52 +48,48 @@ function describes(lower: Phrase, upper: Phrase): boolean {
   );
 }
 
-/** Whether the lower line is the rest of a name that starts in the upper one. */
-function wraps(upper: Phrase, lower: Phrase, card: Card): boolean {
-  if (
-    spellsBrand(joinPhrases(upper, lower), card) &&
-    !spellsBrand(upper, card) &&
-    !spellsBrand(lower, card)
-  )
-    return true;
-  if (!areAligned(upper, lower) || hasEastAsian(upper.text) !== hasEastAsian(lower.text))
-    return false;
-  if (repeats(upper, lower) || isTitle(lower) || isList(lower) || isSlogan(lower)) return false;
+/** A legal name goes on only where one of its lines could not stand alone. */
+function wrapsLegalName(upper: Phrase, lower: Phrase, card: Card): boolean {
   if (hasLegalForm(upper)) return isGeneric(upper) || (isGeneric(lower) && hasLegalForm(lower));
-  if (hasLegalForm(lower))
-    return (
-      isGeneric(lower) ||
-      runsOn(upper, lower) ||
-      (echoesBrand(upper, card) && !echoesBrand(lower, card))
-    );
-  if (ORGANISATION_WORDS.covers(LINKING_WORDS.removeFrom(upper.words)))
-    return lower.size >= upper.size;
-  if (spellsBrand(upper, card) && !areOneSize(upper, lower)) return false;
+  // Unless the logo is only the legal name's initials.
+  const lacksBrand = upper.text.length > 5 && echoesBrand(upper, card) && !echoesBrand(lower, card);
+  return isGeneric(lower) || runsOn(upper, lower) || lacksBrand;
+}
 
+function wrapsBrand(upper: Phrase, lower: Phrase, card: Card): boolean {
+  const onlyIntroduces = ORGANISATION_WORDS.covers(LINKING_WORDS.removeFrom(upper.words));
+  if (onlyIntroduces) return lower.size >= upper.size;
+  if (!areOneSize(upper, lower)) return describes(lower, upper) && !spellsBrand(upper, card);
   const isOneLogo =
     lower.size > LOGO_SIZE && isAllCapitals(upper.text) === isAllCapitals(lower.text);
-  return (
-    describes(lower, upper) ||
-    (areOneSize(upper, lower) && isOneLogo) ||
-    (areOneSize(upper, lower) && runsOn(upper, lower))
-  );
+  return isOneLogo || runsOn(upper, lower) || describes(lower, upper);
+}
+
+/** Whether the lower line is the rest of a name that starts in the upper one. */
+function wraps(upper: Phrase, lower: Phrase, card: Card): boolean {
+  const isSpelled = (phrase: Phrase) => spellsBrand(phrase, card);
+  if (isSpelled(joinPhrases(upper, lower)) && ![upper, lower].some(isSpelled)) return true;
+
+  const areSetTogether = areAligned(upper, lower) && shareScript(upper.text, lower.text);
+  const isSomethingElse = [isTitle, isList, isSlogan].some((isKind) => isKind(lower));
+  if (!areSetTogether || isSomethingElse || repeats(upper, lower)) return false;
+  return [upper, lower].some(hasLegalForm)
+    ? wrapsLegalName(upper, lower, card)
+    : wrapsBrand(upper, lower, card);
+}
+
+function nextPiece(phrase: Phrase, card: Card): Phrase | undefined {
+  const next = after(phrase, card.phrases, 1.5);
+  if (next && Math.min(phrase.size, next.size) > LOGO_SIZE && !repeats(phrase, next)) return next;
+  const lower = below(phrase, card.phrases);
+  return lower && wraps(phrase, lower, card) ? lower : undefined;
 }
 
 /** The phrase with the rest of its name, from along its row and from the lines under it. */
 export function withRestOfName(phrase: Phrase, card: Card): Phrase {
-  if (phrase.parts.length >= MOST_PIECES || isGarbled(phrase)) return phrase;
-  const next = after(phrase, card.phrases, 1.5);
-  if (
-    next &&
-    Math.min(phrase.size, next.size) > LOGO_SIZE &&
-    !repeats(phrase, next) &&
-    !isGarbled(next)
-  ) {
-    return withRestOfName(joinPhrases(phrase, next), card);
-  }
-  const lower = below(phrase, card.phrases);
-  const goesOn = lower && !isGarbled(lower) && wraps(phrase, lower, card);
-  return goesOn ? withRestOfName(joinPhrases(phrase, lower), card) : phrase;
+  const next = phrase.parts.length < MOST_PIECES ? nextPiece(phrase, card) : undefined;
+  if (!next || [phrase, next].some(isGarbled)) return phrase;
+  return withRestOfName(joinPhrases(phrase, next), card);
 }
 
 /** Someone who trades under their own name: "Ann Lee" above "Photography". */

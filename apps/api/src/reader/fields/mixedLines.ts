@@ -40,7 +40,9 @@ function isPerson(phrase: Phrase): boolean {
 
 function isKnownPerson(phrase: Phrase): boolean {
   const name = parseName(phrase.text);
-  return isPerson(phrase) && Boolean(name?.hasKnownGivenName || name?.hasKnownFamilyName);
+  if (!name || !isPerson(phrase)) return false;
+  const known = [name.hasKnownGivenName, name.hasKnownFamilyName];
+  return isEnglishWord(name.last) ? known.every(Boolean) : known.some(Boolean);
 }
 
 /** With only a space between them, both must be unmistakable. A professor's chair bears a name too. */

@@ -15,7 +15,7 @@ import { acrossRow, isNicknameOf, overTwoLines } from './names/joinedNames';
 import { parseName } from './names/parseName';
 import type { PersonName } from './names/personName';
 import { sharesPrint, type Phrase } from './phrase';
-import { hasEastAsian } from './scripts';
+import { hasEastAsian, shareScript } from './scripts';
 import {
   brandSpells,
   mailboxHasInitials,
@@ -68,7 +68,11 @@ function wordEvidence(phrase: Phrase, name: PersonName, { mailboxes }: Card): Ev
       -3,
     ],
     businessWord: [hasBusinessWord(named), -5],
-    legalForm: [hasLegalForm({ ...phrase, words: name.words }), -6],
+    // South Indian names end in initials, which may well be B.V. or K.K.
+    legalForm: [
+      hasLegalForm({ ...phrase, words: name.words }),
+      name.hasKnownGivenName && named.words.length === 1 ? -2 : -6,
+    ],
     place: [isPlace(phrase), -4],
     slogan: [isSlogan(named), -2],
     hardToRead: [isHardToRead(phrase), -0.5],
@@ -77,7 +81,7 @@ function wordEvidence(phrase: Phrase, name: PersonName, { mailboxes }: Card): Ev
 }
 
 const isTranscription = (other: Phrase, phrase: Phrase) =>
-  hasEastAsian(other.text) !== hasEastAsian(phrase.text) &&
+  !shareScript(other.text, phrase.text) &&
   !hasJobWord(other) &&
   Boolean(parseName(other.text)?.last);
 

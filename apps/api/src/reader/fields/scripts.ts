@@ -2,6 +2,9 @@ export const EAST_ASIAN_CHARACTER = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p
 
 export const hasEastAsian = (text: string) => EAST_ASIAN_CHARACTER.test(text);
 
+export const shareScript = (first: string, second: string) =>
+  hasEastAsian(first) === hasEastAsian(second);
+
 export const hasHangul = (text: string) => /\p{sc=Hangul}/u.test(text);
 
 export const hasDigit = (text: string) => /\d/.test(text);

@@ -2,7 +2,7 @@ import type { ReadFields } from '@cardhaul/domain';
 import { piecesAround, slicePhrase, type Phrase, type Stretch } from '../phrase';
 import { splitWords } from '../wordList';
 import { CONTACT_LABELS } from '../words/labels';
-import { domainOf, findEmails, joinWrappedEmails } from './emails';
+import { domainOf, findEmails, joinWrappedEmail } from './emails';
 import { findPhones, toReadPhones } from './phones';
 import { likelyRegions } from './regions';
 import { findWebsites, hostOf } from './websites';
@@ -32,7 +32,7 @@ function withoutClosingLabel(phrase: Phrase): Phrase {
 
 /** Emails, websites and phones are told by their shape, so they are read first. */
 export function readContactDetails(phrases: Phrase[], deviceRegion?: string) {
-  const emails = takeOut(joinWrappedEmails(phrases), (phrase) => findEmails(phrase, phrases));
+  const emails = takeOut(joinWrappedEmail(phrases), (phrase) => findEmails(phrase, phrases));
   const emailDomains = emails.found.map(({ value }) => domainOf(value));
   const websites = takeOut(emails.rest, (phrase) => findWebsites(phrase, phrases));
   const domains = [...emailDomains, ...websites.found.map(({ value }) => hostOf(value))];

@@ -8,7 +8,7 @@ const MAILBOX = /[\p{sc=Latin}\d](?:[\p{sc=Latin}\d._+'-]|(?<=_) | (?=[._]\w))*/
 const AT_SIGN = / ?(?:@|[([]at[)\]]|(?<=\w)©(?=\w)) ?/;
 const EMAIL = new RegExp(`(${MAILBOX.source})${AT_SIGN.source}(${PRINTED_DOMAIN})`, 'giu');
 
-const ATTACHED_LABEL = /^(?:[Ee]-?[Mm]ail|E-?MAIL|Mail)[.-]?(?=\w{2})|^E[.-](?=[a-z]{2})/;
+const ATTACHED_LABEL = /^(?:e-mail[.-]?|email[.-])(?=\w{2})/i;
 
 const SHARED_MAILBOXES = ['info', 'sales', 'contact', 'office', 'hello', 'admin', 'support'];
 
@@ -19,20 +19,22 @@ export const domainOf = (email: string) => email.slice(email.indexOf('@') + 1);
 function withoutLabel(mailbox: string, phrases: Phrase[]): string {
   const openings = [...SHARED_MAILBOXES, ...phrases.flatMap(({ words }) => words.slice(0, -1))];
   const opens = (text: string) => openings.some((word) => word.length > 2 && text.startsWith(word));
-  const hasLetterLabel = /^E[a-z]/.test(mailbox) && opens(mailbox.slice(1));
-  return hasLetterLabel ? mailbox.slice(1) : mailbox.replace(ATTACHED_LABEL, '');
+  const afterLetter = /^E[.-]?([a-z].*)/.exec(mailbox)?.[1];
+  return afterLetter && !afterLetter.startsWith('mail') && opens(afterLetter)
+    ? afterLetter
+    : mailbox.replace(ATTACHED_LABEL, '');
 }
 
-/** A narrow card breaks a long address at its @. */
-export function joinWrappedEmails(phrases: Phrase[]): Phrase[] {
+function breaksAtTheAt({ text: upper }: Phrase, { text: lower }: Phrase): boolean {
+  const isBroken = upper.endsWith('@') || (lower.startsWith('@') && /^[a-z][\w.-]*$/.test(upper));
+  return isBroken && !hasRealEnding(upper) && hasRealEnding(lower.replace('@', ''));
+}
+
+/** A narrow card breaks a long address over two lines. */
+export function joinWrappedEmail(phrases: Phrase[]): Phrase[] {
   for (const upper of phrases) {
-    const lower = /^\S+$|@$/.test(upper.text) ? below(upper, phrases) : undefined;
-    if (
-      lower &&
-      /^[^@]*\w(?:@\n|\n@)[\w-]+(?:\.\w+)+$/.test(`${upper.text}\n${lower.text}`) &&
-      !hasRealEnding(upper.text) &&
-      hasRealEnding(lower.text.replace('@', ''))
-    ) {
+    const lower = below(upper, phrases);
+    if (lower && breaksAtTheAt(upper, lower)) {
       const joined = { ...joinPhrases(upper, lower, ''), parts: [] };
       return without(phrases, lower).map((phrase) => (phrase === upper ? joined : phrase));
     }

@@ -26,10 +26,9 @@ const isLongEnough = (number: string) => nationalDigits(number).length >= FEWEST
 
 /** Where a run that holds two numbers divides: at a slash, or at the gap nearest its middle. */
 function dividerIn(run: string): RegExpExecArray | undefined {
+  const isOnlyEndings = /^\d{1,3}(?: ?\/ ?\d{1,3})+$/.test(run) && !isLongEnough(run);
   const gaps = [...run.matchAll(/ ?[/~·] ?| - | |(?<=\d)(?=\()/g)].filter(
-    ({ index }) =>
-      isLongEnough(run.slice(0, index)) ||
-      (/^\d{1,4}(?: ?\/ ?\d{1,4})+$/.test(run) && !isLongEnough(run)),
+    ({ index }) => isOnlyEndings || isLongEnough(run.slice(0, index)),
   );
   const slash = gaps.find(([gap]) => /[/~·]/.test(gap));
   if (slash ?? nationalDigits(run).length <= MOST_NATIONAL_DIGITS) return slash;

@@ -29,29 +29,28 @@ export const hostOf = (website: string) => shortWebsite(website).replace(/\/.*/,
 function isBareDomain(printed: string, phrase: Phrase): boolean {
   const domain = printed.toLowerCase();
   if (!hasRealEnding(domain) || !/[a-z].|.[a-z]/.test(ownerOf(domain))) return false;
+  const isInSmallLetters = printed === domain;
   // "Shop.com, Inc." is a company, and "ASP.NET Developer" a title.
-  if (hasFamiliarEnding(domain))
-    return printed === domain || !(hasLegalForm(phrase) || hasJobWord(phrase));
+  const isPartOfAField = hasLegalForm(phrase) || hasJobWord(phrase);
+  if (hasFamiliarEnding(domain)) return isInSmallLetters || !isPartOfAField;
+
   const otherWords = CONTACT_LABELS.removeFrom(splitWords(phrase.text.replace(printed, '')));
   const standsAlone = otherWords.length === 0 && ownerOf(domain).length > 3;
-  const hasCountryEnding = /\.[a-z]{2}$/.test(isAllCapitals(printed) ? domain : printed);
-  return printed === domain
-    ? ownerOf(domain).length > 2 && (standsAlone || endingOf(domain).length === 2)
-    : standsAlone && hasCountryEnding;
+  const hasCountryEnding = /[\w-]{3}(?:\.[a-z]{2})+$/.test(
+    isAllCapitals(printed) ? domain : printed,
+  );
+  return isInSmallLetters ? standsAlone || hasCountryEnding : standsAlone && hasCountryEnding;
 }
 
 export function findWebsites(phrase: Phrase, phrases: Phrase[]): (ReadValue & Stretch)[] {
   return [...phrase.text.matchAll(WEBSITE)].flatMap((match) => {
-    const [, scheme, www, printedDomain = '', path = ''] = match;
+    const [printed, scheme, www, printedDomain = '', printedPath = ''] = match;
     const domain = repairDomain(printedDomain);
-    const isAnnounced =
-      Boolean(scheme ?? www) ||
-      (/\.[a-z]+$/.test(printedDomain) && isPrintedTwice(domain, phrases));
-    if (!isAnnounced && !isBareDomain(printedDomain, phrase)) return [];
+    const isRepeated = /\.[a-z]+$/.test(printedDomain) && isPrintedTwice(domain, phrases);
+    if (!scheme && !www && !isRepeated && !isBareDomain(printedDomain, phrase)) return [];
 
-    const value = normaliseWebsite(
-      `${scheme ?? 'https'}://${www ? 'www.' : ''}${domain}${isAllCapitals(printedDomain + path) ? path.toLowerCase() : path}`,
-    );
+    const path = isAllCapitals(printed) ? printedPath.toLowerCase() : printedPath;
+    const value = normaliseWebsite(`${scheme ?? 'https'}://${www ? 'www.' : ''}${domain}${path}`);
     if (!value) return [];
     const { start, end } = stretchOf(match);
     const legibility = legibilityOf(slicePhrase(phrase, end - (printedDomain + path).length, end));

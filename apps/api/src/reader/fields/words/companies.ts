@@ -50,7 +50,7 @@ hurtownia, pracownia, centrum, univerzita, egyetem, üniversitesi, hastanesi, ba
 bürosu, universitas, universiti, toko, syarikat, kedai, đại học, ngân hàng, tập đoàn, bệnh viện,
 cửa hàng, 集团, 集團, 大学, 大學, 学院, 學院, 学校, 銀行, 银行, 病院, 医院, 醫院, 診所, 事務所, 事务所, 研究所, 研究院,
 協会, 协会, 協會, 組合, 機構, 商事, 商会, 商店, 商行, 工業, 産業, 製作所, 工務店, 工房, 酒店, 飯店, 企業, 實業, 实业,
-クリニック, ホテル, スタジオ, ホールディングス, 그룹, 대학교, 은행, 병원, 의원, 사무소, 협회, 재단, 공사, 공단, 산업, 상사, 학원`);
+クリニック, ホテル, スタジオ, ホールディングス, 그룹, 대학교, 연구원, 은행, 병원, 의원, 사무소, 협회, 재단, 공사, 공단, 산업, 상사, 학원`);
 
 /** Lines of business. They end many company names, but also fill slogans and lists of services. */
 export const TRADE_WORDS = new WordList(`
