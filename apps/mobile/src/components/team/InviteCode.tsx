@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
-import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
+import { useCopy } from '../../hooks/useCopy';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
@@ -10,12 +8,7 @@ import { Text } from '../Text';
 type Props = { code: string };
 
 export function InviteCode({ code }: Props) {
-  const { clipboard } = useServices();
-  const toast = useToast();
-  const copy = useAction("Couldn't copy the code", async () => {
-    await clipboard.copy(code);
-    toast('Code copied');
-  });
+  const copy = useCopy('Code copied');
   return (
     <Card style={styles.card}>
       <View accessible aria-label={`Invite code: ${[...code].join(' ')}`} style={styles.words}>
@@ -26,7 +19,7 @@ export function InviteCode({ code }: Props) {
           {`${code.slice(0, 4)} ${code.slice(4)}`}
         </Text>
       </View>
-      <IconButton icon="copy-outline" label="Copy code" colour="accent" onPress={copy.run} />
+      <IconButton icon="copy-outline" label="Copy code" onPress={() => copy(code)} />
     </Card>
   );
 }

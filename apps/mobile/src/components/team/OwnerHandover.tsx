@@ -3,6 +3,7 @@ import { useAction } from '../../hooks/useAction';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useTeamChanges } from '../../hooks/useTeamChanges';
+import { useToast } from '../../hooks/useToast';
 import { currentMembers } from '../../lib/members';
 import { ActionSheet, type SheetAction } from '../ActionSheet';
 import { Avatar } from '../Avatar';
@@ -23,18 +24,20 @@ type Props = {
 export function OwnerHandover({ step, onStep, onTransferred, onDeleted }: Props) {
   const { dialogs } = useServices();
   const { transferTeam } = useTeamChanges();
+  const toast = useToast();
   const teammates = currentMembers(useRecords('members')).filter(({ role }) => role !== 'owner');
   const close = () => onStep(null);
 
   const transfer = useAction("Couldn't transfer the team", async (userId: string) => {
-    const newOwner = teammates.find(({ id }) => id === userId);
+    const newOwner = memberName(teammates.find(({ id }) => id === userId));
     const confirmed = await dialogs.confirm({
-      title: `Make ${memberName(newOwner)} the owner?`,
+      title: `Make ${newOwner} the owner?`,
       message: 'You become an admin. Only the new owner can give the team back, or delete it.',
       confirmLabel: 'Transfer',
     });
     if (!confirmed) return;
     await transferTeam(userId);
+    toast(`${newOwner} now owns the team`);
     onTransferred?.();
   });
 

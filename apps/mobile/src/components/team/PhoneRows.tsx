@@ -1,6 +1,7 @@
 import { canWrite } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 import { useMembership } from '../../hooks/useMembership';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -12,6 +13,7 @@ export function PhoneRows() {
   const navigation = useNavigation();
   const mayScan = canWrite(useMembership().role);
   const { event, choose } = useCurrentEvent();
+  const chooseEvent = useAction("Couldn't set the event", choose);
   const [isChoosingEvent, setIsChoosingEvent] = useState(false);
   const { waitingChanges, waitingScans, notSaved } = useSyncStatus();
   const unsentCount = waitingChanges + waitingScans + notSaved;
@@ -40,7 +42,7 @@ export function PhoneRows() {
         visible={isChoosingEvent}
         onClose={() => setIsChoosingEvent(false)}
         value={event?.id ?? null}
-        onChange={choose}
+        onChange={chooseEvent.run}
       />
     </>
   );
