@@ -1,17 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../components/Button';
 import { Card } from '../components/Card';
-import { EmptyState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { ChangeSummary } from '../components/sync/ChangeSummary';
+import { NothingToSend } from '../components/sync/NothingToSend';
 import { NotSavedCard } from '../components/sync/NotSavedCard';
 import { NotSavedTitle } from '../components/sync/NotSavedTitle';
+import { SendNowButton } from '../components/sync/SendNowButton';
 import { WaitingTitle } from '../components/sync/WaitingTitle';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { useRefresh } from '../hooks/useRefresh';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { useWorkspaceValue } from '../hooks/useWorkspace';
 import type { OutboxItem } from '../sync/outbox/outboxItem';
@@ -27,7 +26,6 @@ export function UnsentScreen() {
   const { isOffline, waitingScans } = useSyncStatus();
   const waiting = useWorkspaceValue((workspace) => workspace.listWaiting());
   const notSaved = useWorkspaceValue((workspace) => workspace.listNotSaved());
-  const { refreshing, onRefresh } = useRefresh();
   const bottomInset = useBottomInset();
   const isWaiting = waiting.length + waitingScans > 0;
 
@@ -59,20 +57,13 @@ export function UnsentScreen() {
     return (
       <ScrollScreen title={TITLE}>
         {offlineNotice}
-        <EmptyState
-          icon="cloud-done-outline"
-          title="Everything is sent"
-          message="Your team has every change that you've made."
-        />
+        <NothingToSend />
       </ScrollScreen>
     );
   }
 
   return (
-    <Screen
-      title={TITLE}
-      footer={isWaiting && <Button label="Send now" busy={refreshing} onPress={onRefresh} />}
-    >
+    <Screen title={TITLE} footer={isWaiting && <SendNowButton />}>
       <FlashList
         data={lines}
         keyExtractor={keyOf}

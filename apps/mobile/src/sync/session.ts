@@ -92,8 +92,9 @@ export class Session {
       const token = await this.services.secrets.get(TOKEN_KEY);
       if (token) {
         this.setToken(token);
-        const account = (await readAccount(this.services)) ?? (await this.fetchAccount());
-        return await this.adopt(token, account);
+        const stored = await readAccount(this.services);
+        if (stored) return await this.enter(token, stored);
+        return await this.adopt(token, await this.fetchAccount());
       }
       await forgetSession(this.services);
     } catch {
@@ -106,6 +107,11 @@ export class Session {
     const account = replaceEqualDeep(this.state.account, fetched);
     if (account === this.state.account) return;
     await storeAccount(this.services, account);
+    await this.enter(token, account);
+  }
+
+  /** Opens the workspace of the account's team, after closing and wiping that of any other. */
+  private async enter(token: string, account: Account) {
     const owner = ownerOf(account);
     if (owner && owner.teamId === this.state.workspace?.owner.teamId) return this.set({ account });
 

@@ -1,6 +1,7 @@
 import { LIMITS, mediaUrl } from '@cardhaul/domain';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createApi } from '../../src/lib/api';
 import { RECORDING, noteTextsOnServer, onServer, setUpHall } from '../support/sync/hall';
 import {
   answerLost,
@@ -8,6 +9,7 @@ import {
   dropped,
   loginJson,
   loginPage,
+  neverAnswered,
   onlyFor,
   working,
 } from '../support/sync/networks';
@@ -95,6 +97,11 @@ test('a failed send is tried again without anyone asking', async () => {
   phone.network = working;
   await untilSent(phone);
   assert.deepEqual(firstNames(await onServer(phone, 'contacts')), ['Ann']);
+});
+
+test('a call that nothing answers ends as offline', async () => {
+  const api = createApi({ apiUrl: hall.api.url, fetch: neverAnswered });
+  await assert.rejects(api.request('GET', '/health', { timeoutMs: 1 }), { code: 'OFFLINE' });
 });
 
 const PORTALS = {

@@ -36,6 +36,19 @@ async function memberWithUnsentContact() {
   return scene;
 }
 
+/** Its other calls still work, and it polls only when the test calls `passInterval`. */
+async function phoneWithSocketDown(context) {
+  const intervals = context.mock.method(globalThis, 'setInterval', () => {});
+  const relay = await startRelay(hall.api.url);
+  context.after(relay.close);
+  const { owner } = await hall.api.createTeam({ roles: [] });
+  const phone = await hall.phoneOf(owner, relay.url);
+  phone.network = (url, init) => working(url.replace(relay.url, hall.api.url), init);
+  await relay.cut();
+  await phone.sync();
+  return { relay, phone, passInterval: intervals.mock.calls[0].arguments[0] };
+}
+
 test('a teammate’s save arrives by itself', async () => {
   const { owner, member } = await hall.twoPhones();
   await addContact(owner.person);
@@ -43,16 +56,27 @@ test('a teammate’s save arrives by itself', async () => {
   assert.equal(member.list('contacts')[0].first_name, 'Ann');
 });
 
-test('a phone whose connection was cut catches up by itself', async (context) => {
-  const relay = await startRelay(hall.api.url);
-  context.after(relay.close);
-  const { owner } = await hall.api.createTeam({ roles: [] });
-  const phone = await hall.phoneOf(owner, relay.url);
-  await relay.cut();
-  await addContact(owner);
+test('a socket that was cut comes back, and the phone catches up', async (context) => {
+  const { phone, relay } = await phoneWithSocketDown(context);
+  await addContact(phone.person);
   relay.isCut = false;
   await untilContactShows(phone);
   assert.equal(phone.list('contacts')[0].first_name, 'Ann');
+});
+
+test('while the socket is down, a poll brings a teammate’s save', async (context) => {
+  const { phone, passInterval } = await phoneWithSocketDown(context);
+  await addContact(phone.person);
+  passInterval();
+  await untilContactShows(phone);
+  assert.equal(phone.list('contacts')[0].first_name, 'Ann');
+});
+
+test('the digital card opens offline without ever having been looked at', async () => {
+  const phone = await hall.onePhone();
+  phone.goOffline();
+  await phone.restart();
+  assert.match(phone.workspace.queryClient.getQueryData(['card']).link, /\/c\//);
 });
 
 test('a new role takes effect while the app is open', async () => {

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useNotSavedActions } from '../../hooks/useNotSavedActions';
 import type { OutboxItem } from '../../sync/outbox/outboxItem';
-import { sizes, spacing } from '../../theme';
 import { Button } from '../Button';
 import { SectionTitle } from '../SectionTitle';
 
@@ -14,13 +13,8 @@ export function NotSavedTitle({ items }: Props) {
       <SectionTitle>Not saved</SectionTitle>
       {items.length > 1 && (
         <View style={styles.buttons}>
-          <Button
-            label="Dismiss all"
-            variant="danger"
-            onPress={dismiss.run}
-            style={styles.button}
-          />
-          <Button label="Retry all" variant="secondary" onPress={retry.run} style={styles.button} />
+          <Button label="Dismiss all" variant="plain" onPress={dismiss.run} />
+          <Button label="Retry all" variant="plain" onPress={retry.run} />
         </View>
       )}
     </View>
@@ -28,7 +22,11 @@ export function NotSavedTitle({ items }: Props) {
 }
 
 const styles = StyleSheet.create({
-  title: { gap: spacing.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minHeight: sizes.target },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  buttons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -19,14 +19,19 @@ const SLOW_SENDING_MS = 3000;
 
 function contentFor(status: SyncStatus, isSlow: boolean): Content | undefined {
   const waiting = countWork(status.waitingChanges, status.waitingScans);
+  const offlineDetail = waiting ? `${waiting} to send` : 'You can keep working';
   if (status.notSaved > 0) {
     const headline = `${plural(status.notSaved, 'change')} not saved`;
-    const detail = status.isOffline ? 'Offline' : status.notSavedReason;
+    const detail = status.isOffline ? `Offline · ${offlineDetail}` : status.notSavedReason;
     return { tone: 'danger', icon: 'alert-circle', headline, detail };
   }
   if (status.isOffline) {
-    const detail = waiting ? `${waiting} to send` : 'You can keep working';
-    return { tone: 'neutral', icon: 'cloud-offline-outline', headline: 'Offline', detail };
+    return {
+      tone: 'neutral',
+      icon: 'cloud-offline-outline',
+      headline: 'Offline',
+      detail: offlineDetail,
+    };
   }
   if (!isSlow) return undefined;
   return {

@@ -5,7 +5,7 @@ import { dependantsOf } from './dependants';
 import { isNewContact, type OutboxItem } from './outboxItem';
 import { sendItem, type Sending } from './sendItem';
 
-const KEPT_FAILING = "This couldn't be sent after several tries.";
+const KEPT_FAILING = 'Sending failed several times.';
 
 async function deliver(sending: Sending, item: OutboxItem) {
   const collection = sending.pulled[item.table];

@@ -6,6 +6,7 @@ import NativeFormData from 'react-native/Libraries/Network/FormData';
  * Expo's encoder. Call `jest.restoreAllMocks` afterwards.
  */
 export function uploadThroughExpo(phone) {
+  // jest-expo replaces this module with a stub.
   const { installFormDataPatch } = jest.requireActual('expo/src/winter/FormData');
   const PhoneFormData = installFormDataPatch(NativeFormData);
   jest.spyOn(globalThis, 'FormData').mockImplementation(() => new PhoneFormData());
