@@ -52,12 +52,3 @@ export async function findMediaOfAnyTeam(db: Database, id: string): Promise<Medi
   const { rows } = await db.query<Media>(`SELECT ${COLUMNS} FROM media WHERE id = $1`, [id]);
   return rows[0];
 }
-
-/** Gives what it deleted, for `removeMediaFiles` once the transaction has committed. */
-export async function deleteMedia(db: Database, ids: string[]): Promise<MediaKey[]> {
-  const { rows } = await db.query<MediaKey>(
-    'DELETE FROM media WHERE id = ANY($1) RETURNING id, team_id',
-    [ids],
-  );
-  return rows;
-}

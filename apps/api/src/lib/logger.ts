@@ -5,7 +5,7 @@ import { systemCodeOf } from './errors';
  * PostgreSQL and mail servers quote what they refuse in their messages, which may be someone's
  * address or a contact's details. An error with a code is therefore logged without its message.
  */
-export function describeError(error: unknown): object {
+function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const code = systemCodeOf(error);
   return {
