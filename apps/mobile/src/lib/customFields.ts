@@ -18,12 +18,12 @@ const { label, type, choices } = newCustomFieldSchema.shape;
 /** In the form the choices are one text, a choice a line, so that a list can be pasted in. */
 export const customFieldFormSchema = z
   .object({ label, type, choices: z.string() })
-  .transform((field, { addIssue }) => {
+  .transform((field, check) => {
     if (field.type !== 'choice') return { ...field, choices: null };
 
     const { data, error } = choices.safeParse(field.choices.split('\n').filter(tidyLine));
     if (data?.length) return { ...field, choices: data };
-    addIssue({
+    check.addIssue({
       code: 'custom',
       path: ['choices'],
       message: error?.issues[0]?.message ?? NEEDS_CHOICES,

@@ -3,6 +3,7 @@ import { EventField } from '../components/pickers/EventField';
 import { RowGroup } from '../components/RowGroup';
 import { EventRow } from '../components/setup/EventRow';
 import { SetupList } from '../components/setup/SetupList';
+import { useAction } from '../hooks/useAction';
 import { useContactCount } from '../hooks/useContactCount';
 import { useCurrentEvent } from '../hooks/useCurrentEvent';
 import { useMembership } from '../hooks/useMembership';
@@ -17,6 +18,7 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
   const events = useRecords('events');
   const { running, upcoming, past } = groupEvents(events, toDay(useNow()));
   const current = useCurrentEvent();
+  const choose = useAction("Couldn't set the event", current.choose);
   const contactCount = useContactCount();
 
   const edit = (eventId?: string) => navigation.navigate('EditEvent', { eventId });
@@ -45,7 +47,7 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
           label="Current event"
           hint="This phone's scans are filed under it."
           value={current.event?.id ?? null}
-          onChange={current.choose}
+          onChange={choose.run}
         />
       )}
       <RowGroup title="Happening now">{running.map(renderRow)}</RowGroup>
