@@ -143,6 +143,12 @@ describe('A phone number', () => {
     assert.ok(isDoubtful(phone));
   });
 
+  it('is guessed, and in doubt, when it ends in a range of lines', () => {
+    const [phone] = fieldsOf(['Tel. +44 20 7946 0101-5']).phones;
+    assert.equal(phone.value, '+442079460101');
+    assert.ok(isDoubtful(phone));
+  });
+
   it('keeps its extension', () => {
     assert.deepEqual(numbersOf(['Tél. 01 99 00 12 34, poste 56'], 'FR'), ['+33199001234 ext. 56']);
   });

@@ -62,6 +62,10 @@ describe('The name', () => {
     assert.deepEqual(nameOf('Ann Lee', 'Owner', '', 'Tom Baker', 'Manager'), ['Ann', 'Lee']);
   });
 
+  it('is in doubt when a second person is as likely', () => {
+    assert.ok(isDoubtful(fieldsOf(['Ann Lee', 'Owner', '', 'Ian Lee', 'Manager']).last_name));
+  });
+
   it('is joined from two lines', () => {
     assert.deepEqual(nameOf(huge('ANN'), huge('LEE'), 'Designer', '212-555-0123'), ['Ann', 'Lee']);
   });
@@ -113,6 +117,14 @@ describe('The job title', () => {
 
   it('is parted from an East Asian department on its line', () => {
     assert.equal(titleOf('総務部 係長'), '係長');
+  });
+
+  it('is found beyond the name in a second script', () => {
+    assert.equal(fieldsOf([huge('王建国'), 'Wang Jianguo', '经理']).job_title.value, '经理');
+  });
+
+  it('gets its lost spaces back', () => {
+    assert.equal(titleOf('AREASALESMANAGER'), 'AREA SALES MANAGER');
   });
 
   it('is parted from the company on its line', () => {
@@ -181,6 +193,15 @@ describe('The company', () => {
 
   it('is parted from the address on its line', () => {
     assert.equal(companyOf('Norvale Ltd, 4 Mill Lane, Reading'), 'Norvale Ltd');
+  });
+
+  it('can be named like an address', () => {
+    assert.equal(companyOf('Pier 9', '4 Mill Road, Albany', 'www.pier9.com'), 'Pier 9');
+  });
+
+  it("is a sole trader's name and trade", () => {
+    const { company } = fieldsOf([huge('Ann Lee'), 'Photography', '', 'ann@annlee.com']);
+    assert.equal(company.value, 'Ann Lee Photography');
   });
 
   it('is not the parent company', () => {

@@ -11,7 +11,7 @@ import { IDENTIFIER_LABELS } from './words/labels';
 import { COUNTRIES, PLACES } from './words/places';
 
 const POSTCODES = [
-  /(?:^|[ ,-])(?:\d{4,5}|\d{3} \d\d|\d\d-\d{3}|\d{4}-\d{3}|\d{4} ?[A-Z]{2}),? ?\p{Lu}\p{L}{2}/u, // Before the town
+  /(?:^|[ ,-])(?:\d{4,5}|\d{3} \d\d|\d\d-\d{3}|\d{4}-\d{3}|\d{4} ?[A-Z]{2}),? ?\p{Lu}\p{L}[\p{L} ]/u, // Before the town
   /\p{L}{2}[ .,:–-]*(?:\d{5,6}|\d{3} \d{3}|\d{5}-\d{3,4}|\d{3}-\d{4})(?![\d-])/u, // After it
   /\b[A-Z]{2,3},? \d{4}$/, // Australia
   /\b[A-Z]{1,2}\d[A-Z\d]? ?[\dO][A-Z]{2}\b/, // Britain
@@ -99,10 +99,11 @@ function startsAnother(next: Phrase, last: Phrase, address: Phrase): boolean {
   const hasEnded =
     (hasStreet(address) && hasPostcode(last) && !hasEastAsian(last.text)) ||
     COUNTRIES.ends(last.words);
+  const isItsTown = hasStreet(last) && !hasStreet(next) && hasPostcode(next);
   const listsBranches = [last, next].every((line) => line.isRemnant && hasStreet(line));
   const isLabelled = withoutLabel(next) !== next;
   return (
-    (hasEnded && hasDigit(next.text)) ||
+    (hasEnded && hasDigit(next.text) && !isItsTown) ||
     listsBranches ||
     isLabelled ||
     !shareScript(next.text, last.text)

@@ -26,12 +26,17 @@ import { sharesPrint, type Phrase } from './phrase';
 import { countLetters, hasEastAsian } from './scripts';
 import { brandEchoes } from './spelling';
 import { ENDORSEMENT_WORDS, ORGANISATION_WORDS, TRADE_WORDS } from './words/companies';
+import { isEnglishWord } from './words/dictionary';
+import { LINKING_WORDS } from './words/prose';
 
 /** Who the card is about, and what else on it reads like a person's name. */
 type People = { name?: Phrase; title?: Phrase; otherNames?: Phrase[] };
 
 /** It outranks its schools, institutes and centres, which are printed with it. */
 const UNIVERSITY = /[uü]ni[vw]er[sz][iy][td]|大学|大學|대학교/iu;
+
+/** "Baum, Orr & Pike". */
+const PARTNERS = /^(?:\p{Lu}\p{L}+,? ){1,3}(?:[&+]|and) \p{Lu}\p{L}+$/u;
 
 const PARENT_COMPANY = /^\(?an? .* (?:company|co|enterprise|concern)\b/i;
 
@@ -46,6 +51,10 @@ function wordEvidence(phrase: Phrase, card: Card): Evidence {
     legalForm: [isLegalName, 5],
     organisationWord: [!isLegalName && isOrganisation, 2.7],
     university: [UNIVERSITY.test(text), 2],
+    namesPartners: [
+      PARTNERS.test(text) && !LINKING_WORDS.removeFrom(words).some(isEnglishWord),
+      1.7,
+    ],
     tradeWord: [!isLegalName && !isOrganisation && TRADE_WORDS.isIn(words), 1.7],
     spellsTheDomain: [isSpelled, 4],
     echoesTheDomain: [!isSpelled && isEchoed && !isGeneric(phrase), 3.2],
@@ -59,7 +68,7 @@ function wordEvidence(phrase: Phrase, card: Card): Evidence {
     slogan: [isUnproven && isSlogan(phrase), -2.5],
     sentence: [isUnproven && isSentence(phrase), -1.5],
     endsInSmallLetters: [isUnproven && /\p{Lu}.* \p{Ll}+\.?$/u.test(text), -0.7],
-    list: [isUnproven && isList(phrase), -2],
+    list: [isUnproven && isList(phrase) && !PARTNERS.test(text), -2],
     number: [/\d{3}/.test(text), -2],
     longNumber: [isUnproven && /\d[\d -]{6}/.test(text), -3],
     tooShort: [countLetters(text) < 3 && !hasEastAsian(text), -2],

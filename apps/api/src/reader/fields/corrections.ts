@@ -51,6 +51,7 @@ const LOOK_ALIKES: Record<string, Correction> = {
   zeroInCapitals: [/(?<=(?:^| )\p{Lu}{2,})0(?=\p{Lu}+(?:[ ,]|$))/gu, 'O'],
   zeroForOffice: [/(?<=\d{4} ?)\(0\)(?! ?\d)/g, '(o)'],
   capitalIInWord: [/(?<=(?:^| )\p{Lu})I(?=\p{Ll}{2})|(?<=\p{Ll} )I(?='\p{L}{3})/gu, 'l'],
+  capitalIEndingWord: [/(?<=(?:^| )[A-Z][a-z]+[aeiou])I(?= |$)/g, 'l'],
   letterLInCapitals: [/(?<=(?:^| )\p{Lu}{2,})l(?=\p{Lu}*(?:[ ,]|$))/gu, 'I'],
   letterLBeforeConsonant: [/(?<=^| )l(?=[mn]\p{Ll}+\.?(?: |$))/gu, 'I'],
   letterLStartingName: [/^l\p{Ll}{2,}(?= \p{Lu})/gu, withCapitalI],
@@ -59,6 +60,8 @@ const LOOK_ALIKES: Record<string, Correction> = {
 
 const SPACES: Record<string, Correction> = {
   strayInMailbox: [/(?<=^|: ?)[a-z]{2,}(?:[.,]? |,)(?=[a-z][\w.-]* ?@)/g, closeMailbox],
+  strayInWww: [/\bw ?w ?w ?\. ?/gi, 'www.'],
+  strayInBrackets: [/(?<=\() | (?=\))/g, ''],
   strayInDomain: [/(?<=(?:\w@|www\.)[\w-]+) (?=[\w-]+\.[a-z]{2})(?!(?:com?|net|org)\.)/gi, ''],
   lostAfterComma: [
     /,(?=\p{L})(?!(?:com|net|org)\b)|(?<=[\p{L}.]),(?=\d)|,(?=\d{4}|\d\d?\D)/gu,

@@ -12,6 +12,8 @@ type PrintedWord = Sighting & { printed: string; start: number };
 
 /** A word read this clearly is changed only where its letters look alike. */
 const CLEARLY_READ = 0.9;
+/** An email or website has no accents, so it adds only this much to a name's legibility. */
+const LENT_BY_ADDRESS = 0.15;
 const SHORTEST_CHECKED = 3;
 
 const WELL_KNOWN: Sighting[] = [...FREE_MAIL_BRANDS, 'info', 'com', 'net', 'org'].map(
@@ -74,9 +76,11 @@ function vouchedSpelling(word: PrintedWord, sightings: Sighting[]): string | und
   return surer && inCaseOf(word.printed, surer.letters);
 }
 
-function respell(phrase: Phrase, { start, printed, legibility }: PrintedWord, spelling: string) {
+function respell(phrase: Phrase, word: PrintedWord, spelling: string): Phrase {
+  const { start, printed, legibility, inAddress } = word;
   const text = phrase.text.slice(0, start) + spelling + phrase.text.slice(start + printed.length);
-  const scores = Array.from(spelling, () => Math.max(legibility, CLEARLY_READ));
+  const vouched = inAddress ? CLEARLY_READ : Math.min(legibility + LENT_BY_ADDRESS, CLEARLY_READ);
+  const scores = Array.from(spelling, () => Math.max(legibility, vouched));
   const characterScores = phrase.characterScores.toSpliced(start, printed.length, ...scores);
   return { ...phrase, text, characterScores, words: splitWords(text) };
 }

@@ -1,4 +1,5 @@
-import type { Phrase } from './phrase';
+import { sharesPrint, type Phrase } from './phrase';
+import { hasEastAsian, shareScript } from './scripts';
 
 /**
  * Named clues, each with its weight in log-odds: 1 makes a reading about three times likelier and
@@ -36,7 +37,8 @@ export function likeliest<Item extends Candidate>(candidates: Item[]): Item | un
 /** How far the recogniser can be trusted on a phrase: it is as good as its weakest character. */
 export function legibilityOf({ text, characterScores }: Phrase): number {
   const scores = characterScores.filter((_, index) => /[\p{L}\p{N}]/u.test(text.charAt(index)));
-  return Math.min(1, ...scores);
+  // Among thousands of East Asian characters it is often fairly sure of a wrong one.
+  return Math.min(1, ...scores) ** (hasEastAsian(text) ? 2 : 1);
 }
 
 /** Logos, icons and scripts that the recogniser lacks come out as noise that it is unsure of. */
@@ -46,6 +48,21 @@ export function isGarbled({ characterScores }: Phrase): boolean {
 
 export const isHardToRead = (phrase: Phrase) => legibilityOf(phrase) < 0.7;
 
-/** A value is in doubt when it may belong in another field, or may be misread. */
-export const confidenceIn = ({ phrase, likelihood }: Candidate) =>
-  Math.min(likelihood ** 2, legibilityOf(phrase));
+const oddsOf = ({ likelihood }: Candidate) => likelihood / (1 - likelihood);
+
+/** A logo is no rival to the legal name that repeats it, nor a name to its transcription. */
+function areRivals(first: Phrase, second: Phrase): boolean {
+  const beginsIn = ({ words: [word = ''] }: Phrase, { words }: Phrase) =>
+    words.join('').includes(word);
+  const repeat = beginsIn(first, second) || beginsIn(second, first);
+  return !repeat && !sharesPrint(first, second) && shareScript(first.text, second.text);
+}
+
+/** A value is in doubt when it may belong in another field, may be misread, or has a close rival. */
+export function confidenceIn(chosen: Candidate, candidates: Candidate[]): number {
+  const leads = candidates
+    .filter(({ phrase }) => areRivals(chosen.phrase, phrase))
+    .map((rival) => oddsOf(chosen) / (oddsOf(chosen) + oddsOf(rival)));
+  // Squared, because the right line can still be cut or joined wrongly.
+  return Math.min(chosen.likelihood ** 2, legibilityOf(chosen.phrase), ...leads);
+}

@@ -1,10 +1,11 @@
 import { aroundTheName } from './badge';
 import type { Card } from './card';
 import { companyCandidates } from './company';
-import { isConvincing, likeliest } from './evidence';
+import { isConvincing, likeliest, type Candidate } from './evidence';
 import { hasJobWord } from './kinds';
 import { nameCandidates } from './name';
-import { sharesPrint, without, type Phrase } from './phrase';
+import { transcriptionOf } from './names/joinedNames';
+import { joinPhrases, sharesPrint, without, type Phrase } from './phrase';
 import { titleCandidates } from './title';
 
 const leaving = (card: Card, taken?: Phrase) => ({
@@ -12,13 +13,20 @@ const leaving = (card: Card, taken?: Phrase) => ({
   phrases: without(card.phrases, taken),
 });
 
+/** The chosen name together with its transcription, since a title may stand by either. */
+function printOfName(names: Candidate[], { phrases }: Card): Phrase | undefined {
+  const name = likeliest(names)?.phrase;
+  const transcription = name && transcriptionOf(name, without(phrases, name));
+  return transcription ? { ...joinPhrases(name, transcription), text: name.text } : name;
+}
+
 /**
  * Weighs the print for name, title and company, each choosing from what the one before left. A
  * title without a known job word is told only by its place, so the company chooses before it.
  */
 export function identityCandidates(card: Card) {
   const names = nameCandidates(card, likeliest(companyCandidates(card))?.phrase);
-  const name = likeliest(names)?.phrase;
+  const name = printOfName(names, card);
   const phrases = name ? aroundTheName(card.phrases, name, card.eventPrint) : card.phrases;
   const unnamed = leaving({ ...card, phrases }, name);
 

@@ -80,7 +80,8 @@ function holdDifferentFields(first: Phrase, second: Phrase): boolean {
 function holdDifferentEastAsianFields(first: Phrase, second: Phrase): boolean {
   const endsCompany = isCompany(first) && !hasLegalForm(second);
   return (
-    (JOB_WORDS.ends(first.words) && (isPerson(second) || isOnlyDegrees(second))) ||
+    (JOB_WORDS.ends(first.words) &&
+      [isPerson, isOnlyDegrees, isCompany].some((isKind) => isKind(second))) ||
     (isPerson(first) && (isTitle(second) || isDepartment(second))) ||
     (isDepartment(first) && !isTitle(first) && isTitle(second)) ||
     (endsCompany && (isTitle(second) || isDepartment(second)))

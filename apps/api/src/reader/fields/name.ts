@@ -11,11 +11,11 @@ import {
   isTitle,
 } from './kinds';
 import { above, after, before, below, isLargest } from './layout';
-import { acrossRow, isNicknameOf, overTwoLines } from './names/joinedNames';
+import { acrossRow, isNicknameOf, overTwoLines, transcriptionOf } from './names/joinedNames';
 import { parseName } from './names/parseName';
 import type { PersonName } from './names/personName';
 import { sharesPrint, type Phrase } from './phrase';
-import { hasEastAsian, shareScript } from './scripts';
+import { hasEastAsian } from './scripts';
 import {
   brandSpells,
   mailboxHasInitials,
@@ -29,6 +29,9 @@ import { NAME_PARTICLES } from './words/people';
 import { JOB_QUALIFIERS } from './words/titles';
 
 export type NameCandidate = Candidate & { name: PersonName };
+
+/** Traders put their name in one corner and their number in the other. */
+const WHOLE_ROW = 60;
 
 function wordEvidence(phrase: Phrase, name: PersonName, { mailboxes }: Card): Evidence {
   // Initials can spell anything, and Dean Carpenter is neither a dean nor a carpenter.
@@ -80,11 +83,6 @@ function wordEvidence(phrase: Phrase, name: PersonName, { mailboxes }: Card): Ev
   };
 }
 
-const isTranscription = (other: Phrase, phrase: Phrase) =>
-  !shareScript(other.text, phrase.text) &&
-  !hasJobWord(other) &&
-  Boolean(parseName(other.text)?.last);
-
 function layoutEvidence(phrase: Phrase, { phrases, phoneLines, isBadge }: Card): Evidence {
   const [under, over] = [below(phrase, phrases, 3), above(phrase, phrases, 3)];
   const beside = [over, before(phrase, phrases), after(phrase, phrases)];
@@ -95,11 +93,11 @@ function layoutEvidence(phrase: Phrase, { phrases, phoneLines, isBadge }: Card):
     titleBelow: [hasTitleBelow, 2],
     titleBeside: [!hasTitleBelow && beside.some((other) => other && isTitle(other)), 1],
     degreesBeside: [[under, over].some((other) => other && isOnlyDegrees(other)), 1.5],
-    sameInOtherScript: [
-      [under, over].some((other) => other && isTranscription(other, phrase)),
-      1.2,
+    sameInOtherScript: [transcriptionOf(phrase, phrases) !== undefined, 1.2],
+    byAPhone: [
+      Boolean(below(phrase, phoneLines, 1.5) ?? after(phrase, phoneLines, WHOLE_ROW)),
+      0.9,
     ],
-    phoneBelow: [below(phrase, phoneLines, 1.5) !== undefined, 0.5],
     largePrint: [phrase.size > 1.15, 1],
     smallPrint: [phrase.size < 0.9, -0.7],
     largestOnBadge: [isBadge && (isLargest(phrase, phrases) || isUnderNickname), 3],

@@ -46,7 +46,8 @@ export function likeliestFields(suggestions: Suggestions): Pick<ReadFields, Sing
   const fields: Pick<ReadFields, SingleField> = {};
   for (const field of SINGLE_FIELDS) {
     const best = likeliest(suggestions[field]);
-    if (best) fields[field] = { value: best.text, confidence: confidenceIn(best) };
+    if (best)
+      fields[field] = { value: best.text, confidence: confidenceIn(best, suggestions[field]) };
   }
   return fields;
 }

@@ -1,11 +1,17 @@
 import { phoneDigits, type PhoneLabel, type ReadPhone } from '@cardhaul/domain';
-import { DOUBTFUL, legibilityOf, likelihoodOf } from '../evidence';
+import { DOUBTFUL, isGarbled, legibilityOf, likelihoodOf } from '../evidence';
 import { slicePhrase, type Phrase } from '../phrase';
 import { countLetters } from '../scripts';
 import { IDENTIFIER_LABELS, NUMBER_WORDS, POSTAL_LABELS } from '../words/labels';
 import { captionsOf, labelIn } from './phoneLabels';
 import { findPrintedNumbers, type PrintedNumber } from './phoneNumbers';
-import { isMobileNumber, placeMisreadNumber, placeNumber, withAreaCodeOf } from './placeNumber';
+import {
+  isMobileNumber,
+  placeMisreadNumber,
+  placeNumber,
+  placeUnlistedNumber,
+  withAreaCodeOf,
+} from './placeNumber';
 
 export type FoundPhone = PrintedNumber & { label?: PhoneLabel; legibility: number };
 
@@ -17,10 +23,11 @@ const TAX_NUMBER_SHAPE = /^(?:[1-9]\d\d-\d\d-\d{5}|\d{3}\.\d{3}\.\d{3}-\d\d)$/;
 
 function phoneLikelihood(
   printed: PrintedNumber,
-  { text }: Phrase,
+  phrase: Phrase,
   caption: string[],
   regions: string[],
 ) {
+  const { text } = phrase;
   const { number, start, end } = printed;
   const isLabelled = labelIn(caption) !== undefined;
   const isInUse = placeNumber(number, regions) !== undefined;
@@ -46,6 +53,7 @@ function phoneLikelihood(
       -3.5,
     ],
     shapedLikeATaxNumber: [TAX_NUMBER_SHAPE.test(number), -3],
+    garbled: [!isInUse && isGarbled(phrase), -3],
     partOfACode: [!isLabelled && (/[A-Z\d][A-Z]$/.test(opening) || /^[A-Z]+\d/.test(closing)), -3],
   });
 }
@@ -64,17 +72,19 @@ export function findPhones(phrase: Phrase, phrases: Phrase[], regions: string[])
   });
 }
 
-/** Normalised where the number is in use somewhere; otherwise as printed, and in doubt. */
+/** A number that was guessed at is in doubt, and so is one that stays as printed. */
 export function toReadPhones(found: FoundPhone[], regions: string[]): ReadPhone[] {
   const earlier: string[] = [];
   return found.map(({ number, extension, label, legibility }) => {
     const placed = withAreaCodeOf(earlier, number) ?? placeNumber(number, regions);
     if (placed) earlier.unshift(placed);
-    const value = placed ?? placeMisreadNumber(number, regions) ?? number;
+    const guessed = placed ? undefined : placeMisreadNumber(number, regions);
+    const normalised = placed ?? guessed ?? placeUnlistedNumber(number, regions);
+    const value = normalised ?? number;
     return {
       value: extension ? `${value} ext. ${extension}` : value,
       label: label ?? (isMobileNumber(value) ? 'mobile' : 'work'),
-      confidence: Math.min(legibility, placed ? 1 : DOUBTFUL),
+      confidence: Math.min(legibility, normalised && !guessed ? 1 : DOUBTFUL),
     };
   });
 }

@@ -11,6 +11,8 @@ export const isMobileNumber = (number: string) => parseNumber(number)?.getType()
 /** Too short to hold an area code, and without the 0 that would begin one. */
 const looksLocal = (number: string) => /^[1-9]/.test(number) && phoneDigits(number).length <= 9;
 
+const hasCountryPrefix = (number: string) => /^[( ]*(?:\+|00)/.test(number);
+
 const asInternational = (number: string) =>
   normalisePhone(`+${phoneDigits(number.replace('(0)', '')).replace(/^00/, '')}`);
 
@@ -23,7 +25,7 @@ function asNational(number: string, region: string): string | null {
 
 /** The stored form: by its prefix, else in the likeliest region, else by a code without a plus. */
 export function placeNumber(number: string, regions: string[]): string | undefined {
-  if (/^[( ]*(?:\+|00)/.test(number)) return [asInternational(number)].find(isInUse);
+  if (hasCountryPrefix(number)) return [asInternational(number)].find(isInUse);
 
   const readings = regions.map((region) => asNational(number, region));
   const startsWithCode = /^\(?[1-9]\d{0,2}\D/.test(number) && phoneDigits(number).length > 10;
@@ -42,11 +44,23 @@ export function withAreaCodeOf(earlier: string[], number: string): string | unde
     .find(isInUse);
 }
 
-/** A guess at a number in use nowhere: it ends in a range of lines, or has a 0 or 4 for its plus. */
+const MISREADINGS: Record<string, [slip: RegExp, mended: string]> = {
+  rangeOfLines: [/(?<=\d{4}) ?-\d\d?$/, ''],
+  zeroForPlus: [/^0(?=(?:\D*\d){12})/, ''],
+  fourForPlus: [/^4(?=\d\d\D(?:\D*\d){9})/, '+'],
+  iconAsDigit: [/^\d (?=(?:\D*\d){10})/, ''],
+};
+
+/** A guess at a number that is in use nowhere as it stands. */
 export function placeMisreadNumber(number: string, regions: string[]): string | undefined {
-  const guess = number
-    .replace(/(?<=\d{4}) ?-\d\d?$/, '')
-    .replace(/^0(?=(?:\D*\d){12})/, '')
-    .replace(/^4(?=\d\d\D(?:\D*\d){9})/, '+');
-  return placeNumber(guess, regions);
+  return Object.values(MISREADINGS)
+    .filter(([slip]) => slip.test(number))
+    .map(([slip, mended]) => placeNumber(number.replace(slip, mended), regions))
+    .find(Boolean);
+}
+
+/** Old, new and private numbers are in no plan, but one of full length can still be stored. */
+export function placeUnlistedNumber(number: string, [region]: string[]): string | undefined {
+  if (hasCountryPrefix(number)) return asInternational(number) ?? undefined;
+  return (region && !looksLocal(number) && asNational(number, region)) || undefined;
 }

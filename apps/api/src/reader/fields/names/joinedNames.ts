@@ -1,8 +1,8 @@
 // A name is not always found as one line.
-import { isPlace } from '../kinds';
-import { after, areAligned, areOneSize, below } from '../layout';
+import { hasBusinessWord, hasJobWord, isPlace } from '../kinds';
+import { above, after, areAligned, areOneSize, below } from '../layout';
 import { joinPhrases, type Phrase } from '../phrase';
-import { hasEastAsian } from '../scripts';
+import { hasEastAsian, shareScript } from '../scripts';
 import { isGivenName } from '../words/dictionary';
 import { FAMILY_NAMES } from '../words/familyNames';
 import { NAME_PARTICLES } from '../words/people';
@@ -40,4 +40,13 @@ export function overTwoLines(upper: Phrase, phrases: Phrase[], isBadge: boolean)
     upper.words.length === 1 || (upper.words.every(isGivenName) && !FAMILY_NAMES.ends(upper.words));
   const fits = areOneSize(upper, lower) ? lower.size > 1.1 : isBadge && upper.size > lower.size;
   return areGivenNames && fits ? [joinPhrases(upper, lower)] : [];
+}
+
+/** The same name in the card's other script, directly above or below it. */
+export function transcriptionOf(name: Phrase, phrases: Phrase[]): Phrase | undefined {
+  const isName = (other: Phrase) =>
+    !hasJobWord(other) && !hasBusinessWord(other) && Boolean(parseName(other.text)?.last);
+  return [below(name, phrases), above(name, phrases)].find(
+    (other) => other && !shareScript(other.text, name.text) && isName(other),
+  );
 }

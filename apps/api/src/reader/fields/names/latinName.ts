@@ -13,6 +13,7 @@ function isWrittenLikeAName(words: string[]): boolean {
   const hasCapitals = words.every((word) => /\p{Lu}/u.test(word) || isParticle(word));
   return (
     words.length <= MOST_WORDS &&
+    !(hasCapitals && /^\p{Ll}+$/u.test(words.at(-1) ?? '')) &&
     words.every((word) => NAME_WORD.test(word)) &&
     words.some((word) => !isInitial(word) && countLetters(word) > 1) &&
     (hasCapitals || !words.some(startsWithCapital) || isInEastAsianOrder(words))

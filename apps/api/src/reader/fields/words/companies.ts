@@ -6,12 +6,12 @@ inc, incorporated, corp, *corporation, llc, llp, pllc, *ltd, co ltd, *limited, p
 private limited, pty, pte, sdn bhd, bhd, berhad, tbk, *gmbh, mbh, kgaa, ohg, gbr, partg, mbb, sarl, eurl,
 sasu, selarl, sprl, bvba, srl, srls, ltda, eireli, sa de cv, s de rl, sp z oo, sro, kft, zrt, nyrt, oyj,
 ltd şti, san ve tic, san tic, công ty cổ phần, fze, fzco, fzc, fz llc, dmcc, wll, pjsc, jsc, tnhh, công ty, cty, ооо, зао, оао, 株式会社,
-有限会社, 合同会社, 合資会社, 法人, 公司, 有限公司, 股份有限公司, 有限责任公司, 주식회사, 유한회사, 법인`);
+有限会社, 合同会社, 合資会社, 合名会社, 法人, 公司, 有限公司, 股份有限公司, 有限责任公司, 주식회사, 유한회사, 법인`);
 
 /** Legal forms that are also initials, states or words, and count only after a name. */
 export const CLOSING_LEGAL_FORMS = new WordList(`
 co, company, lp, pc, ag, kg, ug, se, ev, ek, eg, sa, sas, snc, spa, sl, slu, sau, sac, cia, cie, lda, bv,
-nv, vof, ab, as, asa, aps, oy, ou, uab, sia, doo, kk, sp j, sp k, est`);
+nv, vof, ab, as, asa, aps, oy, ou, uab, sia, doo, kk, sp j, sp k, est, scs, vos, bt, kkt, hb, kb`);
 
 /** Legal forms that count only before a name. */
 export const OPENING_LEGAL_FORM =
@@ -43,12 +43,12 @@ lanchonete, churrascaria, barbearia, gráfica, ótica, óptica, pousada, transpo
 ferretería, panadería, peluquería, librería, imprenta, bodega, bodegas, talleres, corporación,
 compañía, companhia, cooperativa, distribuidora, constructora, construtora,
 comercializadora, inmobiliaria, imobiliária, indústria, industrias, comércio, gruppo, università,
-politecnico, istituto, azienda, agenzia, officine, ristorante, trattoria, fratelli, associati, banca,
+politecnico, istituto, azienda, agenzia, officine, ristorante, trattoria, fratelli, e figli, e hijos, et fils, hermanos, irmãos, associati, banca,
 groep, universiteit, hogeschool, *kantoor, *bedrijf, universitet, *högskola, yliopisto, grupa,
 uniwersytet, politechnika, szkoła, kancelaria, biuro, zakład, przedsiębiorstwo, firma, gabinet, sklep,
 hurtownia, pracownia, centrum, univerzita, egyetem, üniversitesi, hastanesi, bankası, sanayi, ticaret,
 bürosu, universitas, universiti, toko, syarikat, kedai, đại học, ngân hàng, tập đoàn, bệnh viện,
-cửa hàng, 集团, 集團, 大学, 大學, 学院, 學院, 学校, 銀行, 银行, 病院, 医院, 醫院, 診所, 事務所, 事务所, 研究所, 研究院,
+cửa hàng, trung tâm, 集团, 集團, 大学, 大學, 学院, 學院, 学校, 銀行, 银行, 病院, 医院, 醫院, 診所, 事務所, 事务所, 研究所, 研究院,
 協会, 协会, 協會, 組合, 機構, 商事, 商会, 商店, 商行, 工業, 産業, 製作所, 工務店, 工房, 酒店, 飯店, 企業, 實業, 实业,
 クリニック, ホテル, スタジオ, ホールディングス, 그룹, 대학교, 연구원, 은행, 병원, 의원, 사무소, 협회, 재단, 공사, 공단, 산업, 상사, 학원`);
 
@@ -64,7 +64,7 @@ publishing, media, communications, telecom, networks, network, digital, computer
 robotics, automation, automotive, automobiles, auto, aerospace, aviation, marine, energy, power, solar,
 oil, gas, mining, construction, constructions, contracting, contractors, builders, developers,
 properties, realty, realtors, real estate, estates, homes, mortgage, insurance, financial, finance,
-capital, investments, securities, wealth, management, marketing, advertising, design, designs,
+capital, investment, investments, securities, wealth, management, marketing, advertising, design, designs,
 graphics, creative, creations, productions, entertainment, photography, interiors, furniture,
 architects, architecture, attorneys, lawyers, solicitors, advocates, accountants, law, legal, medical,
 health, healthcare, dental, dentistry, *pharma, pharmaceuticals, therapeutics, diagnostics, *sciences,
@@ -84,7 +84,7 @@ peças, pneus, tintas, materiais, equipamentos, embalagens, contabilidade, odont
 *techniek, arkitekter, *teknik, usługi, serwis, inşaat, makina, makine, tekstil, gıda, otomotiv,
 mühendislik, yazılım, bilişim, teknoloji, turizm, lojistik, sigorta, hukuk, thương mại, dịch vụ, sản xuất, xây dựng,
 đầu tư, công nghệ, 科技, 電子, 电子, 貿易, 贸易,
-建設, 電機, 不動産, システム, サービス, 전자, 건설, 테크, 시스템, 솔루션`);
+建設, 電機, 不動産, システム, サービス, 전자, 건설, 테크, 시스템, 공업, 코리아, 무역, 솔루션`);
 
 /** Marks, memberships and parent brands, printed beside the company's own name. */
 export const ENDORSEMENT_WORDS = new WordList(`

@@ -4,7 +4,7 @@ import { WordList } from '../wordList';
 const MOBILE = `
 m, c, mobile, mob, mobil, mo, mb, mbl, cell, cel, cellular, cell phone, mobile phone, hp, handphone, gsm,
 whatsapp, whats, text, sms, wa, handy, funk, mobiltelefon, natel, portable, port, móvil, celular, telemóvel, tlm,
-cellulare, mobiel, kom, komórka, tel kom, cep tel, dđ, di động, моб, 携帯, 携帯電話, 手机, 手機, 行動, 行動電話,
+cellulare, mobiel, kom, komórka, tel kom, cep, cep tel, telm, dđ, di động, моб, 携帯, 携帯電話, 手机, 手機, 行動, 行動電話,
 移动电话, 手提, 휴대폰, 휴대전화, 핸드폰, 모바일`;
 
 const FAX = `f, fax, fx, facsimile, telefax, efax, faks, télécopie, télécopieur, téléc, факс, ファックス,

@@ -21,9 +21,14 @@ const SHORT_COUNTRY_NAMES = {
   'Czech Republic': 'CZ',
 };
 
+/** A short name in one language is too often an ordinary word in another. */
+const SHORT_LATIN_WORD = /^\p{sc=Latin}{1,4}$/u;
+
 function countryNamesIn(language: string): [name: string, region: string][] {
   const names = new Intl.DisplayNames(language, { type: 'region' });
-  return getCountries().map((region) => [names.of(region) ?? region, region]);
+  return getCountries()
+    .map((region): [string, string] => [names.of(region) ?? region, region])
+    .filter(([name]) => language === 'en' || !SHORT_LATIN_WORD.test(name));
 }
 
 /** From a country's squashed name, in any of the languages, to its ISO code. */

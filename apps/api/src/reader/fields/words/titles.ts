@@ -133,4 +133,4 @@ fakultas, fakulti, khoa`);
 
 /** East Asian departments are told by how they end. */
 export const DEPARTMENT_ENDINGS = new WordList(`
-部, 課, 室, 係, 科, 处, 處, 组, 組, 系, 部門, 部门, 専攻, チーム, 팀, 부, 실, 과, 부문, 파트`);
+部, 課, 室, 係, 科, 处, 處, 组, 組, 系, 部門, 部门, 専攻, チーム, 팀, 부, 실, 과, 부문, 파트, 센터, 연구소`);
