@@ -51,7 +51,7 @@ export function findEventPrint(phrases: Phrase[]): Phrase[] {
   );
 }
 
-/** The wearer's details stand together: what lies beyond the event's print is a ribbon or a sponsor. */
+/** The wearer's details stand together: beyond the event's print lie ribbons and sponsors. */
 export function aroundTheName(phrases: Phrase[], name: Phrase, ofEvent: Phrase[]): Phrase[] {
   const liesBetween = (phrase: Phrase) => (other: Phrase) =>
     other.side === name.side &&

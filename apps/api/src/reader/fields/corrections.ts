@@ -1,4 +1,4 @@
-// Slips of the recogniser that the neighbouring characters give away. They are mended in this order.
+// Slips of the recogniser that the neighbouring characters give away, mended in this order.
 import { startsWithCapital } from './scripts';
 import { isEnglishWord, isGivenName } from './words/dictionary';
 import { CONTACT_LABELS } from './words/labels';

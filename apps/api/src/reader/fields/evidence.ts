@@ -58,7 +58,7 @@ function areRivals(first: Phrase, second: Phrase): boolean {
   return !repeat && !sharesPrint(first, second) && shareScript(first.text, second.text);
 }
 
-/** A value is in doubt when it may belong in another field, may be misread, or has a close rival. */
+/** A value is in doubt when it is unlikely, may be misread, or has a close rival. */
 export function confidenceIn(chosen: Candidate, candidates: Candidate[]): number {
   const leads = candidates
     .filter(({ phrase }) => areRivals(chosen.phrase, phrase))

@@ -22,7 +22,7 @@ export const gapBetween = (first: Phrase, second: Phrase) =>
   Math.min(gapBelow(first, second), gapBelow(second, first));
 
 /** The space between two phrases of one row, in heights; infinite when they are not so placed. */
-export function gapAfter(first: Phrase, second: Phrase): number {
+function gapAfter(first: Phrase, second: Phrase): number {
   const height = tallerOf(first, second);
   const shareRow = Math.abs(middleOf(first) - middleOf(second)) < 0.6 * height;
   const isAfter = inOneFlow(first, second) && shareRow && centreOf(second) > first.right;

@@ -45,7 +45,10 @@ function isKnownPerson(phrase: Phrase): boolean {
   return isEnglishWord(name.last) ? known.every(Boolean) : known.some(Boolean);
 }
 
-/** With only a space between them, both must be unmistakable. A professor's chair bears a name too. */
+/**
+ * With only a space between them, both must be unmistakable. A name before "Professor" is left
+ * alone: it is the name of an endowed chair.
+ */
 function areNameAndTitle(first: Phrase, second: Phrase): boolean {
   if (JOB_WORDS.covers(first.words)) {
     return (

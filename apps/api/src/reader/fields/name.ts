@@ -28,7 +28,7 @@ import { FAMILY_NAMES } from './words/familyNames';
 import { NAME_PARTICLES } from './words/people';
 import { JOB_QUALIFIERS } from './words/titles';
 
-export type NameCandidate = Candidate & { name: PersonName };
+type NameCandidate = Candidate & { name: PersonName };
 
 /** Traders put their name in one corner and their number in the other. */
 const WHOLE_ROW = 60;

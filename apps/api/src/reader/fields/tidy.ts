@@ -24,7 +24,7 @@ function correct(print: Print, [slip, mended]: Correction): Print {
   );
 }
 
-/** Vertical columns follow each other leftwards, so turning them lets one set of rules serve both. */
+/** Vertical columns follow each other leftwards. Turned, they obey the same rules as lines. */
 function readingBox({ x, y, width, height, vertical }: TextLine): Box {
   return vertical
     ? { left: y, right: y + width, top: -x - height, bottom: -x }

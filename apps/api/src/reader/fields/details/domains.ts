@@ -4,10 +4,18 @@ import type { Phrase } from '../phrase';
 /** Endings that need no "www" to be believed. "B.Tech" and "Co.Ltd" also end in real ones. */
 const FAMILIAR_ENDING = /^(?:com|net|org|edu|gov|info|biz)$/;
 
-/** Labels and dots, with the stray spaces and commas that the recogniser puts beside a dot. */
-export const PRINTED_DOMAIN =
-  /[\p{sc=Latin}\d][\p{sc=Latin}\d-]*(?:(?:\.|(?: \. ?|[., ] ?)(?=(?:com|net|org|edu|gov|co\. ?[a-z]{2})\b)|(?: \.|\. |,)(?=[a-z]{2}$))[\p{sc=Latin}\d-]+)*/u
-    .source;
+const LABEL = /[\p{sc=Latin}\d][\p{sc=Latin}\d-]*/u.source;
+
+/** Before an ending, a dot may have been read as a comma or a space, or gained a space. */
+const DOT = [
+  /\./,
+  /(?: \. ?|[., ] ?)(?=(?:com|net|org|edu|gov|co\. ?[a-z]{2})\b)/,
+  /(?: \.|\. |,)(?=[a-z]{2}$)/,
+]
+  .map(({ source }) => source)
+  .join('|');
+
+export const PRINTED_DOMAIN = `${LABEL}(?:(?:${DOT})${LABEL})*`;
 
 export const endingOf = (domain: string) => domain.slice(domain.lastIndexOf('.') + 1);
 

@@ -1,6 +1,7 @@
 // Finds the stretches of a line that are written like phone numbers.
 import { phoneDigits } from '@cardhaul/domain';
 import type { Stretch } from '../phrase';
+import { EXTENSION_WORDS } from '../words/labels';
 
 export type PrintedNumber = Stretch & { number: string; extension?: string };
 
@@ -8,8 +9,7 @@ const FEWEST_DIGITS = 7;
 const MOST_NATIONAL_DIGITS = 13;
 
 const DIGIT_RUN = /(?:\(? ?\+ ?\(?|\()?\d(?:[ ()./~·-]{0,3}\d){5,}/g;
-const EXTENSION =
-  /^[ ,(-]*(?:x|ext|extn|extension|ex|int|interno|poste|ramal|anexo|dw|app|wew|dahili|local|loc|内線|内线|分機|分机|转|轉|내선|#)[ .:]*(\d{1,5})\b\)?/i;
+const EXTENSION = /^[ ,(-]*(#|\p{L}+)[ .:]*(\d{1,5})\b(?![ .-]\d{3})\)?/u;
 
 const TIMES = /\b[0-2]?\d[.:][0-5][05] ?[-~] ?[0-2]?\d[.:][0-5][05]\b|^[01]\d[03]0-[0-2]\d[03]0$/;
 const DATE =
@@ -58,8 +58,9 @@ function withSharedPrefix(printed: PrintedNumber, first: PrintedNumber): Printed
 }
 
 function withExtension(printed: PrintedNumber, text: string): PrintedNumber {
-  const match = EXTENSION.exec(text.slice(printed.end));
-  return match ? { ...printed, extension: match[1], end: printed.end + match[0].length } : printed;
+  const [found = '', word = '', extension] = EXTENSION.exec(text.slice(printed.end)) ?? [];
+  const isExtension = word === '#' || EXTENSION_WORDS.has(word);
+  return isExtension ? { ...printed, extension, end: printed.end + found.length } : printed;
 }
 
 export function findPrintedNumbers(text: string): PrintedNumber[] {

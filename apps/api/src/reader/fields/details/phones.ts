@@ -13,7 +13,7 @@ import {
   withAreaCodeOf,
 } from './placeNumber';
 
-export type FoundPhone = PrintedNumber & { label?: PhoneLabel; legibility: number };
+type FoundPhone = PrintedNumber & { label?: PhoneLabel; legibility: number };
 
 /** American ZIP+4, Brazilian, Japanese and Portuguese postcodes. */
 const POSTCODE_SHAPE = /^(?:\d{5}-\d{3,4}|\d{3}-\d{4}|\d{4}-\d{3})$/;

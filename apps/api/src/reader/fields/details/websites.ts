@@ -7,7 +7,6 @@ import { splitWords } from '../wordList';
 import { CONTACT_LABELS } from '../words/labels';
 import {
   PRINTED_DOMAIN,
-  endingOf,
   hasFamiliarEnding,
   hasRealEnding,
   isBelievable,

@@ -6,8 +6,11 @@ const COURTESY =
   / ?(?:(?:[工理医農]学)?博士|硕士|碩士|先生|女士|小姐|様|(?:(?:공|이|의|법|문|경영)학)?박사|님)$/;
 /** A given name for use abroad, printed beside the real one. */
 const WESTERN_NAME = / ?\(?[A-Z][a-z]{2,}\)?$|^[A-Z][a-z]{2,} ?/;
-const NAME_SHAPE =
-  /^(?:\p{sc=Hangul}{2,4}|\p{sc=Han}{2,6}|\p{sc=Han}{1,3}[\p{sc=Hiragana}\p{sc=Katakana}]{2,4}\p{sc=Han}?)$/u;
+const NAME_SHAPES = [
+  /^\p{sc=Hangul}{2,4}$/u,
+  /^\p{sc=Han}{2,6}$/u,
+  /^\p{sc=Han}{1,3}[\p{sc=Hiragana}\p{sc=Katakana}]{2,4}\p{sc=Han}?$/u,
+];
 
 const isSurname = (text: string) =>
   EAST_ASIAN_SURNAMES.has(text) ||
@@ -29,7 +32,7 @@ function surnameLength(groups: string[]): number {
 export function parseEastAsianName(text: string): PersonName | undefined {
   const groups = text.replace(WESTERN_NAME, '').replace(COURTESY, '').split(' ');
   const name = groups.join('');
-  if (!NAME_SHAPE.test(name)) return undefined;
+  if (!NAME_SHAPES.some((shape) => shape.test(name))) return undefined;
 
   const last = name.slice(0, surnameLength(groups));
   return {

@@ -6,6 +6,9 @@ import { DEGREES, HONORIFICS } from '../words/people';
 /** Nicknames, pronouns and the "(Hons)" of a degree; and a class year such as '09. */
 const ASIDES = /\([^)]*\)?|["“][^"”]*["”]|'\d\d\b|\b(?:she|he|they) ?\/ ?(?:her|him|them)\S*/gi;
 
+/** "Eng./ Omar Said", as cards from Egypt print it. */
+const SLASH_AFTER_HONORIFIC = /(?<=^\p{L}{2,4}\.?) ?\//u;
+
 /** "C.A." is someone's initials, though "CA" is an honorific. */
 const isHonorific = (word: string) =>
   !/^(?:\p{Lu}\.)+$/u.test(word) && HONORIFICS.covers(wordsOf(word));
@@ -37,7 +40,7 @@ function isUnpunctuatedDegree(word: string, name: string): boolean {
 export function withoutHonours(text: string) {
   const [printed = [], following = []] = text
     .replace(ASIDES, ' ')
-    .replace(/(?<=^\p{L}{2,4}\.?) ?\//u, ' ')
+    .replace(SLASH_AFTER_HONORIFIC, ' ')
     .split(',')
     .map((part) => part.split(' ').filter(Boolean));
 
