@@ -3,8 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 const FILE_TYPES = {
-  // Android's contacts app lists this older name among the types that it opens.
-  vcf: { mimeType: 'text/x-vcard', UTI: 'public.vcard' },
+  vcf: { mimeType: 'text/vcard', UTI: 'public.vcard' },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
 };
 

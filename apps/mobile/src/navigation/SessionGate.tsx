@@ -15,9 +15,10 @@ export function SessionGate() {
 }
 
 function LoadedSession() {
-  const { notifications } = useServices();
-  const { status, account } = useSession();
+  const { appState, notifications } = useServices();
+  const { status, account, refreshAccount } = useSession();
   const isInTeam = status === 'inTeam';
+  const isTeamless = status === 'noTeam' || status === 'removed';
   const inviteCode = useLinkedInviteCode(isInTeam);
 
   useEffect(() => hideSplash(), []);
@@ -25,6 +26,14 @@ function LoadedSession() {
   useEffect(() => {
     if (!isInTeam) void clearReminders(notifications);
   }, [isInTeam, notifications]);
+
+  // With no team nothing syncs, so only this notices a team that was joined on another phone.
+  useEffect(() => {
+    if (!isTeamless) return;
+    const refresh = () => void Promise.allSettled([refreshAccount()]);
+    refresh();
+    return appState.onForeground(refresh);
+  }, [isTeamless, appState, refreshAccount]);
 
   if (isInTeam) return <TeamStack key={account?.team?.id} />;
   if (status === 'signedOut') return <SignInStack isInvited={inviteCode !== null} />;

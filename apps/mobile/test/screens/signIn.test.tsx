@@ -120,6 +120,17 @@ describe('joining a team', () => {
     expect(await answerDialog(phone, 'OK')).toMatchObject({ title: "You're already in a team" });
   });
 
+  test('a team that was joined on another phone opens at the next start', async () => {
+    const user = await createUser();
+    const phone = await launchApp(phoneOf(user));
+    await screen.findByText('Create or join a team');
+
+    await user.post('/teams', { name: 'Acme' });
+    await launchApp(phone);
+
+    expect(await screen.findByText(EMPTY_DIRECTORY)).toBeOnTheScreen();
+  });
+
   test('a removed member can go on to create a team of their own', async () => {
     const { owner, member } = await createTeam({ roles: ['member'] });
     await owner.delete(`/members/${member.id}`);
