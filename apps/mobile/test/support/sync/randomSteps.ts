@@ -3,7 +3,7 @@ import { mediaUrl } from '@cardhaul/domain';
 import fc from 'fast-check';
 import { cannedPhoto } from '../../../../api/test/support/cannedPhoto';
 import { RECORDING, taskFor } from './hall';
-import { answerLost, dropped, loginJson, loginPage, working } from './networks';
+import { answerLost, dropped, loginJson, loginPage, onlyFor, working } from './networks';
 
 const HOUR_MS = 3_600_000;
 const TROUBLES = [dropped, answerLost, answerLost, loginPage(200), loginPage(401), loginJson];
@@ -111,6 +111,10 @@ const STEPS = {
 
   sync: ({ phone }) => phone.sync(),
   loseSignal: ({ phone }) => phone.goOffline(),
+  loseAnswersToWrites({ phone }) {
+    phone.network = onlyFor(/^(POST|PATCH|DELETE)/, answerLost);
+    return phone.sync();
+  },
   joinBadWifi({ phone, choice }) {
     const mix = fc.oneof(fc.constant(working), fc.constantFrom(...TROUBLES));
     const fates = fc.sample(mix, { seed: choice, numRuns: 101 });
@@ -125,21 +129,19 @@ const STEPS = {
   dieSoon: ({ phone, choice }) => phone.killAfterWrites(choice % 6),
 };
 
-const COMMON_STEPS = [
-  'editTitle',
-  'editTitle',
-  'editTitle',
-  'editTitle',
-  'sync',
-  'sync',
-  'joinBadWifi',
-  'joinBadWifi',
-  'loseSignal',
-  'dieSoon',
-];
+// Conflicts need two edits of one field with no signal between, so those steps come up more often.
+const WEIGHTS = {
+  editTitle: 8,
+  loseSignal: 4,
+  loseAnswersToWrites: 3,
+  joinBadWifi: 3,
+  sync: 2,
+  dieSoon: 2,
+};
+const weighted = (name) => ({ arbitrary: fc.constant(name), weight: WEIGHTS[name] ?? 1 });
 
 export const anyStep = fc.record({
-  name: fc.constantFrom(...Object.keys(STEPS), ...COMMON_STEPS),
+  name: fc.oneof(...Object.keys(STEPS).map(weighted)),
   phone: fc.nat(2),
   choice: fc.nat(999),
 });
