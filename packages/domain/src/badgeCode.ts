@@ -71,7 +71,7 @@ const asNote = (text: string) =>
   text
     .slice(0, LIMITS.badgeCode)
     .replace(/\r\n?/g, '\n')
-    .replace(/(?!\n)[\p{Cc}\p{Cs}]/gu, ' ')
+    .replace(/(?!\n)[\p{Cc}\p{Cs}\p{Zs}]/gu, ' ')
     .trim();
 
 /** What a QR code holds. Nothing ever fetches an address found in one. */

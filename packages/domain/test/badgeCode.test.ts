@@ -28,6 +28,10 @@ describe('a vCard code', () => {
     );
   });
 
+  it('may pad a quoted-printable line break with spaces', () => {
+    assert.deepEqual(nameOf(vcard('N;ENCODING=QUOTED-PRINTABLE:Le=  ', 'e;Ann')), ['Ann', 'Lee']);
+  });
+
   it('may be quoted-printable Windows-1252', () => {
     assert.deepEqual(
       nameOf(vcard('N;CHARSET=Windows-1252;ENCODING=QUOTED-PRINTABLE:=8Aimek;J=F6rg')),

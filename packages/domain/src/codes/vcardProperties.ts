@@ -6,13 +6,14 @@ import { decode } from 'quoted-printable';
 export type VCardProperty = { name: string; parameters: string; value: string };
 
 const PROPERTY = /^(?:[\w-]+\.)?([\w-]+)((?:;(?:"[^"]*"|[^:"])*)?):(.*)$/s;
-const QUOTED_PRINTABLE_GOES_ON = /^[^:]*QUOTED-PRINTABLE.*=$/is;
+const QUOTED_PRINTABLE_GOES_ON = /^[^:]*QUOTED-PRINTABLE.*=[ \t]*$/is;
 
 function unfoldLines(text: string): string[] {
   const lines: string[] = [];
   for (const line of text.split(/\r*\n|\r/)) {
     const previous = lines.at(-1) ?? '';
-    if (QUOTED_PRINTABLE_GOES_ON.test(previous)) lines.splice(-1, 1, previous.slice(0, -1) + line);
+    if (QUOTED_PRINTABLE_GOES_ON.test(previous))
+      lines.splice(-1, 1, previous.trimEnd().slice(0, -1) + line);
     else if (/^[ \t]/.test(line)) lines.splice(-1, 1, previous + line.slice(1));
     else if (/^END:VCARD/i.test(line)) break;
     else lines.push(line);
