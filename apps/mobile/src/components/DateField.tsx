@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../hooks/useAction';
 import { useServices } from '../hooks/useServices';
+import { useSheet } from '../hooks/useSheet';
 import { useTheme } from '../hooks/useTheme';
 import { formatDay, formatMoment, toDay } from '../lib/dates';
 import { spacing } from '../theme';
@@ -26,7 +27,7 @@ type Props = FieldProps & {
 export function DateField({ mode = 'date', value, onChange, earliest, ...field }: Props) {
   const { datePicker, now } = useServices();
   const { colours, scheme } = useTheme();
-  const [calendarOpen, setCalendarOpen] = useState(false);
+  const sheet = useSheet();
   const [draft, setDraft] = useState(now);
   const earliestDate = earliest ? parseISO(earliest) : undefined;
 
@@ -42,12 +43,12 @@ export function DateField({ mode = 'date', value, onChange, earliest, ...field }
       if (picked) choose(picked);
     } else {
       setDraft(start);
-      setCalendarOpen(true);
+      sheet.open();
     }
   });
 
   function chooseDraft() {
-    setCalendarOpen(false);
+    sheet.close();
     choose(draft);
   }
 
@@ -62,9 +63,8 @@ export function DateField({ mode = 'date', value, onChange, earliest, ...field }
       />
       {datePicker.kind === 'inline' && (
         <Sheet
-          visible={calendarOpen}
+          {...sheet.props}
           title={field.label}
-          onClose={() => setCalendarOpen(false)}
           footer={<Button label="Done" onPress={chooseDraft} />}
         >
           <View style={styles.calendar}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useSheet } from '../hooks/useSheet';
 import type { FieldProps } from './Field';
 import type { IconName } from './Icon';
 import { OptionSheet, type Option } from './OptionSheet';
@@ -21,18 +21,17 @@ export function OptionField<Value extends string | null>({
   onChange,
   ...field
 }: Props<Value>) {
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
   const chosen = options.find((option) => option.value === value);
   return (
     <>
-      <PickerField {...field} value={chosen?.label} onPress={() => setOpen(true)} />
+      <PickerField {...field} value={chosen?.label} onPress={sheet.open} />
       <OptionSheet
-        visible={open}
+        {...sheet.props}
         title={field.label}
         options={options}
         value={value}
         onChange={onChange}
-        onClose={() => setOpen(false)}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { RESTORE_DAYS, canWrite, type Contact } from '@cardhaul/domain';
+import { canWrite, RESTORE_DAYS, type Contact } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -19,7 +19,7 @@ import { ContactTasks } from '../components/tasks/ContactTasks';
 import { useContactActivity } from '../hooks/useContactActivity';
 import { useMembership } from '../hooks/useMembership';
 import { useRecord } from '../hooks/useRecord';
-import { useSheets } from '../hooks/useSheets';
+import { useSheet } from '../hooks/useSheet';
 import { useToast } from '../hooks/useToast';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -46,7 +46,7 @@ function ContactPage({ contact, wasMerged }: { contact: Contact; wasMerged: bool
   const { notes, openTasks } = useContactActivity(contact.id);
   const [segment, setSegment] = useState<'details' | 'notes' | 'tasks'>('details');
   const toast = useToast();
-  const sheets = useSheets<'more'>();
+  const moreSheet = useSheet();
 
   const edit: HeaderAction = {
     icon: 'create-outline',
@@ -56,7 +56,7 @@ function ContactPage({ contact, wasMerged }: { contact: Contact; wasMerged: bool
   const more: HeaderAction = {
     icon: 'ellipsis-horizontal',
     label: 'More actions',
-    onPress: () => sheets.open('more'),
+    onPress: moreSheet.open,
   };
 
   function showNewNote() {
@@ -93,7 +93,7 @@ function ContactPage({ contact, wasMerged }: { contact: Contact; wasMerged: bool
       {segment === 'details' && <ContactDetails contact={contact} />}
       {segment === 'notes' && <NoteTimeline notes={notes} />}
       {segment === 'tasks' && <ContactTasks contactId={contact.id} />}
-      <MoreActionsSheet {...sheets.propsOf('more')} contact={contact} openTasks={openTasks} />
+      <MoreActionsSheet {...moreSheet.props} contact={contact} openTasks={openTasks} />
     </FormScreen>
   );
 }

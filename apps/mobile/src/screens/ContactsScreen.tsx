@@ -11,14 +11,15 @@ import { OfflineBanner } from '../components/sync/OfflineBanner';
 import { useContactList } from '../hooks/useContactList';
 import { useContactSelection, type ContactSelection } from '../hooks/useContactSelection';
 import { useMembership } from '../hooks/useMembership';
-import { useSheets } from '../hooks/useSheets';
+import { useSheet } from '../hooks/useSheet';
 import { plural } from '../lib/plural';
 
 export function ContactsScreen() {
   const { role } = useMembership();
   const list = useContactList();
   const selection = useContactSelection(list.contacts);
-  const sheets = useSheets<'add' | 'export'>();
+  const addSheet = useSheet();
+  const exportSheet = useSheet();
 
   const actions: HeaderAction[] = [];
   if (canWrite(role) && list.contacts.length > 0) {
@@ -32,7 +33,7 @@ export function ContactsScreen() {
     actions.push({
       icon: 'share-outline',
       label: 'Export contacts',
-      onPress: () => sheets.open('export'),
+      onPress: exportSheet.open,
     });
   }
   const header = selection.isActive ? selectionHeader(selection) : { title: 'Contacts', actions };
@@ -46,10 +47,10 @@ export function ContactsScreen() {
       {list.total > 0 && <ContactListControls list={list} />}
       <ContactList list={list} selection={selection} />
       {canWrite(role) && !selection.isActive && (
-        <AddButton label="Add contact" onPress={() => sheets.open('add')} />
+        <AddButton label="Add contact" onPress={addSheet.open} />
       )}
-      <AddContactSheet {...sheets.propsOf('add')} />
-      <ExportSheet {...sheets.propsOf('export')} contacts={list.contacts} />
+      <AddContactSheet {...addSheet.props} />
+      <ExportSheet {...exportSheet.props} contacts={list.contacts} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useMemberActions } from '../hooks/useMemberActions';
 import { useMembership } from '../hooks/useMembership';
 import { useRecords } from '../hooks/useRecords';
 import { useRefresh } from '../hooks/useRefresh';
+import { useSheet } from '../hooks/useSheet';
 import { currentMembers, formerMembers } from '../lib/members';
 import { plural } from '../lib/plural';
 import type { ScreenProps } from '../navigation/routes';
@@ -21,7 +22,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
   const refresh = useRefresh();
   const actions = useMemberActions();
   const [chosenId, setChosenId] = useState<string>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheet();
 
   const current = currentMembers(members);
   const chosen = members.find((member) => member.id === chosenId);
@@ -30,7 +31,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
   function choose(member: Member) {
     if (isBusy) return;
     setChosenId(member.id);
-    setIsSheetOpen(true);
+    sheet.open();
   }
 
   function renderMember(member: Member) {
@@ -78,14 +79,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
           {formerMembers(members).map(renderMember)}
         </RowGroup>
       )}
-      {chosen && (
-        <MemberSheet
-          visible={isSheetOpen}
-          onClose={() => setIsSheetOpen(false)}
-          member={chosen}
-          actions={actions}
-        />
-      )}
+      {chosen && <MemberSheet {...sheet.props} member={chosen} actions={actions} />}
     </ScrollScreen>
   );
 }

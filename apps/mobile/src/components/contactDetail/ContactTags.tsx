@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useMembership } from '../../hooks/useMembership';
 import { useRecords } from '../../hooks/useRecords';
-import { useSheets } from '../../hooks/useSheets';
+import { useSheet } from '../../hooks/useSheet';
 import { useStyles } from '../../hooks/useTheme';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { sortTags } from '../../lib/tags';
@@ -20,7 +20,7 @@ export function ContactTags({ contact }: Props) {
   const styles = useStyles(stylesFor);
   const { role } = useMembership();
   const { update } = useWorkspace();
-  const sheets = useSheets<'tags'>();
+  const sheet = useSheet();
   const setTags = useAction("Couldn't change the tags", (tag_ids: string[]) =>
     update('contacts', contact, { tag_ids }),
   );
@@ -34,7 +34,7 @@ export function ContactTags({ contact }: Props) {
       <Touchable
         aria-label="Edit tags"
         hitSlop={spacing.sm}
-        onPress={() => sheets.open('tags')}
+        onPress={sheet.open}
         style={styles.add}
       >
         <Icon name="add" size={16} colour="accent" />
@@ -42,11 +42,7 @@ export function ContactTags({ contact }: Props) {
           Tag
         </Text>
       </Touchable>
-      <TagsSheet
-        {...sheets.propsOf('tags')}
-        value={tags.map(({ id }) => id)}
-        onChange={setTags.run}
-      />
+      <TagsSheet {...sheet.props} value={tags.map(({ id }) => id)} onChange={setTags.run} />
     </View>
   );
 }

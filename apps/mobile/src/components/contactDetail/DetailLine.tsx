@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useDetailActions } from '../../hooks/useDetailActions';
+import { useCopy } from '../../hooks/useCopy';
+import { useOpenDetail } from '../../hooks/useOpenDetail';
 import type { Detail } from '../../lib/contactDetails';
 import { spacing } from '../../theme';
 import { IconButton } from '../IconButton';
@@ -9,7 +10,8 @@ import { Touchable } from '../Touchable';
 type Props = { detail: Detail; copyable?: boolean };
 
 export function DetailLine({ detail, copyable }: Props) {
-  const { open, copy } = useDetailActions();
+  const open = useOpenDetail();
+  const copy = useCopy('Copied');
   const words = (
     <>
       <Text variant="caption" colour="mutedText">

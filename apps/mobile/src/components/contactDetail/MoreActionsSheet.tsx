@@ -1,7 +1,7 @@
 import { canWrite, contactLabel, toVCard, type Contact, type Task } from '@cardhaul/domain';
 import { useAction } from '../../hooks/useAction';
+import { useCopy } from '../../hooks/useCopy';
 import { useDeleteContact } from '../../hooks/useDeleteContact';
-import { useDetailActions } from '../../hooks/useDetailActions';
 import { useMembership } from '../../hooks/useMembership';
 import { useServices } from '../../hooks/useServices';
 import { contactAsText } from '../../lib/contactDetails';
@@ -13,7 +13,7 @@ type Props = SheetProps & { contact: Contact; openTasks: Task[] };
 export function MoreActionsSheet({ contact, openTasks, ...sheet }: Props) {
   const { addressBook, sharing } = useServices();
   const { role } = useMembership();
-  const { copy } = useDetailActions();
+  const copy = useCopy('Details copied');
   const deleteContact = useDeleteContact(contact, openTasks);
   const name = contactLabel(contact);
   const saveToPhone = useAction("Couldn't save to your phone", () => addressBook.add(contact));

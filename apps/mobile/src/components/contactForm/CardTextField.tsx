@@ -1,8 +1,7 @@
 import type { ReadFieldName, Reading } from '@cardhaul/domain';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import type { ContactControl } from '../../hooks/useContactForm';
+import { useSheet } from '../../hooks/useSheet';
 import { linesFor, showsDoubtfulValue } from '../../lib/scanFields';
 import { IconButton } from '../IconButton';
 import { TextField, type TextFieldProps } from '../TextField';
@@ -25,7 +24,7 @@ const JOINERS: Partial<Record<ReadFieldName, string>> = {
 
 /** A field that a card can fill: amber while its value is doubtful, with the card's lines to hand. */
 export function CardTextField({ control, reading, name, row, accessory, ...input }: Props) {
-  const [linesOpen, setLinesOpen] = useState(false);
+  const sheet = useSheet();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -39,12 +38,7 @@ export function CardTextField({ control, reading, name, row, accessory, ...input
 
   function fillWith(chosen: string) {
     onChange(chosen);
-    setLinesOpen(false);
-  }
-
-  function openLines() {
-    Keyboard.dismiss();
-    setLinesOpen(true);
+    sheet.close();
   }
 
   return (
@@ -68,7 +62,7 @@ export function CardTextField({ control, reading, name, row, accessory, ...input
                 icon="list-outline"
                 size={20}
                 label={`${input.label}: choose from the card`}
-                onPress={openLines}
+                onPress={sheet.open}
               />
             )}
             {accessory}
@@ -77,8 +71,7 @@ export function CardTextField({ control, reading, name, row, accessory, ...input
       />
       {lines.length > 0 && (
         <CardLinesSheet
-          visible={linesOpen}
-          onClose={() => setLinesOpen(false)}
+          {...sheet.props}
           title={input.label}
           lines={lines}
           onUse={fillWith}

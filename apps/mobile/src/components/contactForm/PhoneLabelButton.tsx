@@ -1,8 +1,8 @@
 import { PHONE_LABELS } from '@cardhaul/domain';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { ContactControl } from '../../hooks/useContactForm';
+import { useSheet } from '../../hooks/useSheet';
 import { PHONE_LABEL_NAMES } from '../../lib/contactDetails';
 import { sizes, spacing } from '../../theme';
 import { Icon } from '../Icon';
@@ -16,23 +16,18 @@ const OPTIONS = PHONE_LABELS.map((value) => ({ value, label: PHONE_LABEL_NAMES[v
 
 /** Stands where a field's label would, so that the number keeps the whole width. */
 export function PhoneLabelButton({ control, row }: Props) {
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
   const { value, onChange } = useController({ control, name: `phones.${row}.label` }).field;
   return (
     <>
-      <Touchable
-        aria-label={`Kind of phone: ${value}`}
-        onPress={() => setOpen(true)}
-        style={styles.button}
-      >
+      <Touchable aria-label={`Kind of phone: ${value}`} onPress={sheet.open} style={styles.button}>
         <Text variant="label" colour="accent">
           {value === 'fax' ? 'Fax' : `${PHONE_LABEL_NAMES[value]} phone`}
         </Text>
         <Icon name="chevron-down" size={14} colour="accent" />
       </Touchable>
       <OptionSheet
-        visible={open}
-        onClose={() => setOpen(false)}
+        {...sheet.props}
         title="Kind of phone"
         options={OPTIONS}
         value={value}

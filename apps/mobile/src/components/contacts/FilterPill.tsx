@@ -1,4 +1,4 @@
-import { useSheets } from '../../hooks/useSheets';
+import { useSheet } from '../../hooks/useSheet';
 import { OptionSheet, type Option } from '../OptionSheet';
 import { Pill } from '../Pill';
 
@@ -10,7 +10,7 @@ type Props = {
 };
 
 export function FilterPill({ label, options, value, onChange }: Props) {
-  const sheets = useSheets<'options'>();
+  const sheet = useSheet();
   const chosen = options.find((option) => option.value === value);
   const noun = label.toLowerCase();
   const title = `Filter by ${noun}`;
@@ -22,10 +22,10 @@ export function FilterPill({ label, options, value, onChange }: Props) {
         spokenLabel={chosen ? `${title}: ${chosen.label}` : title}
         selected={Boolean(chosen)}
         trailingIcon="chevron-down"
-        onPress={() => sheets.open('options')}
+        onPress={sheet.open}
       />
       <OptionSheet<string | null>
-        {...sheets.propsOf('options')}
+        {...sheet.props}
         title={title}
         options={[{ value: null, label: `Any ${noun}`, detail }, ...options]}
         value={value}

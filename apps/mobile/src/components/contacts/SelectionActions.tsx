@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import type { ContactSelection } from '../../hooks/useContactSelection';
-import { useSheets } from '../../hooks/useSheets';
+import { useSheet } from '../../hooks/useSheet';
 import { useToast } from '../../hooks/useToast';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { plural } from '../../lib/plural';
 import { EventSheet } from '../pickers/EventSheet';
 import { TagsSheet } from '../pickers/TagsSheet';
-import { SquareActions } from './SquareActions';
+import { SquareButton, SquareButtonRow } from '../SquareButton';
 
 type Props = { selection: ContactSelection };
 
@@ -17,7 +17,8 @@ export function SelectionActions({ selection: { contacts, stop } }: Props) {
   const navigation = useNavigation();
   const { updateMany } = useWorkspace();
   const toast = useToast();
-  const sheets = useSheets<'tags' | 'event'>();
+  const tagsSheet = useSheet();
+  const eventSheet = useSheet();
   const [tickedTagIds, setTickedTagIds] = useState<string[]>([]);
   const count = plural(contacts.length, 'contact');
   const disabled = contacts.length === 0;
@@ -44,25 +45,28 @@ export function SelectionActions({ selection: { contacts, stop } }: Props) {
 
   return (
     <>
-      <SquareActions
-        actions={[
-          {
-            icon: 'pricetags-outline',
-            label: 'Add tags',
-            disabled,
-            onPress: () => sheets.open('tags'),
-          },
-          {
-            icon: 'calendar-outline',
-            label: 'Set event',
-            disabled,
-            onPress: () => sheets.open('event'),
-          },
-          { icon: 'checkbox-outline', label: 'Follow up', disabled, onPress: followUp },
-        ]}
-      />
+      <SquareButtonRow>
+        <SquareButton
+          icon="pricetags-outline"
+          label="Add tags"
+          disabled={disabled}
+          onPress={tagsSheet.open}
+        />
+        <SquareButton
+          icon="calendar-outline"
+          label="Set event"
+          disabled={disabled}
+          onPress={eventSheet.open}
+        />
+        <SquareButton
+          icon="checkbox-outline"
+          label="Follow up"
+          disabled={disabled}
+          onPress={followUp}
+        />
+      </SquareButtonRow>
       <TagsSheet
-        {...sheets.propsOf('tags')}
+        {...tagsSheet.props}
         title="Add tags"
         doneLabel={`Tag ${count}`}
         value={tickedTagIds}
@@ -70,7 +74,7 @@ export function SelectionActions({ selection: { contacts, stop } }: Props) {
         onDone={addTags.run}
       />
       <EventSheet
-        {...sheets.propsOf('event')}
+        {...eventSheet.props}
         title={`Event for ${count}`}
         value={undefined}
         onChange={setEvent.run}

@@ -2,7 +2,7 @@ import { canManage, canWrite, type Note } from '@cardhaul/domain';
 import { useAction } from '../../hooks/useAction';
 import { useMembership } from '../../hooks/useMembership';
 import { useServices } from '../../hooks/useServices';
-import { useSheets } from '../../hooks/useSheets';
+import { useSheet } from '../../hooks/useSheet';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { ActionSheet, type SheetAction } from '../ActionSheet';
 import { IconButton } from '../IconButton';
@@ -15,7 +15,8 @@ export function NoteMenu({ note }: Props) {
   const { user, role } = useMembership();
   const { dialogs } = useServices();
   const { remove } = useWorkspace();
-  const sheets = useSheets<'menu' | 'edit'>();
+  const menuSheet = useSheet();
+  const editSheet = useSheet();
   const deleteNote = useAction("Couldn't delete the note", async () => {
     const isConfirmed = await dialogs.confirm({
       title: 'Delete this note?',
@@ -36,7 +37,7 @@ export function NoteMenu({ note }: Props) {
     actions.unshift({
       icon: 'create-outline',
       label: 'Edit note',
-      onPress: () => sheets.open('edit'),
+      onPress: editSheet.open,
     });
   }
   return (
@@ -46,10 +47,10 @@ export function NoteMenu({ note }: Props) {
         label="Note options"
         colour="mutedText"
         size={18}
-        onPress={() => sheets.open('menu')}
+        onPress={menuSheet.open}
       />
-      <ActionSheet {...sheets.propsOf('menu')} actions={actions} />
-      <EditNoteSheet {...sheets.propsOf('edit')} note={note} />
+      <ActionSheet {...menuSheet.props} actions={actions} />
+      <EditNoteSheet {...editSheet.props} note={note} />
     </>
   );
 }

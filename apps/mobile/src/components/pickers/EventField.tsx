@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useRecord } from '../../hooks/useRecord';
+import { useSheet } from '../../hooks/useSheet';
 import { PickerField } from '../PickerField';
 import { EventSheet } from './EventSheet';
 
@@ -11,7 +11,7 @@ type Props = {
 };
 
 export function EventField({ value, onChange, label = 'Event', hint }: Props) {
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
   const event = useRecord('events', value);
   return (
     <>
@@ -21,15 +21,9 @@ export function EventField({ value, onChange, label = 'Event', hint }: Props) {
         icon="calendar-outline"
         placeholder="No event"
         value={event?.name}
-        onPress={() => setOpen(true)}
+        onPress={sheet.open}
       />
-      <EventSheet
-        visible={open}
-        title={label}
-        value={event?.id ?? null}
-        onChange={onChange}
-        onClose={() => setOpen(false)}
-      />
+      <EventSheet {...sheet.props} title={label} value={event?.id ?? null} onChange={onChange} />
     </>
   );
 }

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveTagIds } from '../../hooks/useLiveTagIds';
 import { useRecords } from '../../hooks/useRecords';
+import { useSheet } from '../../hooks/useSheet';
 import { sortTags } from '../../lib/tags';
 import { spacing } from '../../theme';
 import { PickerField } from '../PickerField';
@@ -16,7 +16,7 @@ type Props = {
 };
 
 export function TagsField({ value, onChange, label = 'Tags', error }: Props) {
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
   const ids = useLiveTagIds(value);
   const chosen = sortTags(useRecords('tags').filter((tag) => ids.includes(tag.id)));
   return (
@@ -27,7 +27,7 @@ export function TagsField({ value, onChange, label = 'Tags', error }: Props) {
         icon="pricetags-outline"
         placeholder="Add tags"
         value={chosen.map((tag) => tag.name).join(', ')}
-        onPress={() => setOpen(true)}
+        onPress={sheet.open}
       >
         {chosen.length > 0 && (
           <View style={styles.chips}>
@@ -37,7 +37,7 @@ export function TagsField({ value, onChange, label = 'Tags', error }: Props) {
           </View>
         )}
       </PickerField>
-      <TagsSheet visible={open} value={value} onChange={onChange} onClose={() => setOpen(false)} />
+      <TagsSheet {...sheet.props} value={value} onChange={onChange} />
     </>
   );
 }

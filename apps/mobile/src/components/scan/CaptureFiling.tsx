@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import type { Capture } from '../../hooks/useCapture';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
-import { useSheets } from '../../hooks/useSheets';
+import { useSheet } from '../../hooks/useSheet';
 import { plural } from '../../lib/plural';
 import { spacing } from '../../theme';
 import { EventSheet } from '../pickers/EventSheet';
@@ -14,7 +14,8 @@ type Props = { capture: Capture };
 /** The event, and in a batch the tags, that the next scans are filed under. */
 export function CaptureFiling({ capture: { mode, batchTagIds, setBatchTagIds } }: Props) {
   const { event, choose } = useCurrentEvent();
-  const sheets = useSheets<'event' | 'tags'>();
+  const eventSheet = useSheet();
+  const tagsSheet = useSheet();
   const chooseEvent = useAction("Couldn't set the event", choose);
   return (
     <View style={styles.pills}>
@@ -23,7 +24,7 @@ export function CaptureFiling({ capture: { mode, batchTagIds, setBatchTagIds } }
           icon="calendar-outline"
           label={event?.name ?? 'No event'}
           trailingIcon="chevron-down"
-          onPress={() => sheets.open('event')}
+          onPress={eventSheet.open}
         />
       </View>
       {mode === 'batch' && (
@@ -31,18 +32,18 @@ export function CaptureFiling({ capture: { mode, batchTagIds, setBatchTagIds } }
           icon="pricetags-outline"
           label={batchTagIds.length > 0 ? plural(batchTagIds.length, 'batch tag') : 'Batch tags'}
           selected={batchTagIds.length > 0}
-          onPress={() => sheets.open('tags')}
+          onPress={tagsSheet.open}
         />
       )}
       <EventSheet
         title="File new scans under"
-        {...sheets.propsOf('event')}
+        {...eventSheet.props}
         value={event?.id ?? null}
         onChange={chooseEvent.run}
       />
       <TagsSheet
         title="Tag the whole batch"
-        {...sheets.propsOf('tags')}
+        {...tagsSheet.props}
         value={batchTagIds}
         onChange={setBatchTagIds}
       />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { useSheets } from '../../hooks/useSheets';
+import { useSheet } from '../../hooks/useSheet';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { plural } from '../../lib/plural';
 import type { ScanJob } from '../../sync/scans/scanJob';
@@ -14,7 +14,8 @@ type Props = { scan: ScanJob; onAddBack: () => void };
 /** What can be added to the card just captured, without leaving the camera. */
 export function LastScanActions({ scan, onAddBack }: Props) {
   const { scans } = useWorkspace();
-  const sheets = useSheets<'note' | 'tags'>();
+  const noteSheet = useSheet();
+  const tagsSheet = useSheet();
   const setTags = useAction("Couldn't tag the scan", (tagIds: string[]) =>
     scans.setTags(scan.id, tagIds),
   );
@@ -26,20 +27,20 @@ export function LastScanActions({ scan, onAddBack }: Props) {
         label={notes > 0 ? plural(notes, 'note') : 'Note'}
         spokenLabel="Add a note to the last card"
         selected={notes > 0}
-        onPress={() => sheets.open('note')}
+        onPress={noteSheet.open}
       />
       <Pill
         icon="pricetag-outline"
         label={tags > 0 ? plural(tags, 'tag') : 'Tag'}
         spokenLabel="Tag the last card"
         selected={tags > 0}
-        onPress={() => sheets.open('tags')}
+        onPress={tagsSheet.open}
       />
       {!scan.photos.back && <Pill label="Add back" onPress={onAddBack} />}
-      <ScanNoteSheet scanId={scan.id} {...sheets.propsOf('note')} />
+      <ScanNoteSheet scanId={scan.id} {...noteSheet.props} />
       <TagsSheet
         title="Tag the last card"
-        {...sheets.propsOf('tags')}
+        {...tagsSheet.props}
         value={scan.tag_ids}
         onChange={setTags.run}
       />

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+import { useSheet } from '../../hooks/useSheet';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { ScanJob } from '../../sync/scans/scanJob';
 import { spacing } from '../../theme';
@@ -19,7 +19,7 @@ type Props = { scan: ScanJob };
 export function ScanNotes({ scan }: Props) {
   const { dialogs } = useServices();
   const { scans } = useWorkspace();
-  const [composing, setComposing] = useState(false);
+  const sheet = useSheet();
   const remove = useAction("Couldn't delete the note", async (noteId: string) => {
     const confirmed = await dialogs.confirm({
       title: 'Delete this note?',
@@ -49,13 +49,8 @@ export function ScanNotes({ scan }: Props) {
           />
         </Card>
       ))}
-      <Button
-        variant="secondary"
-        icon="create-outline"
-        label="Add a note"
-        onPress={() => setComposing(true)}
-      />
-      <ScanNoteSheet scanId={scan.id} visible={composing} onClose={() => setComposing(false)} />
+      <Button variant="secondary" icon="create-outline" label="Add a note" onPress={sheet.open} />
+      <ScanNoteSheet scanId={scan.id} {...sheet.props} />
     </Field>
   );
 }

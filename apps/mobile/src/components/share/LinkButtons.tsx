@@ -1,27 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useCopy } from '../../hooks/useCopy';
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
 
 type Props = { link: string };
 
 export function LinkButtons({ link }: Props) {
-  const { clipboard, sharing } = useServices();
-  const toast = useToast();
+  const { sharing } = useServices();
   const share = useAction("Couldn't share the link", () => sharing.shareLink(link));
-  const copy = useAction("Couldn't copy the link", async () => {
-    await clipboard.copy(link);
-    toast('Link copied');
-  });
+  const copy = useCopy('Link copied');
   return (
     <View style={styles.buttons}>
       <Button
         label="Copy link"
         icon="copy-outline"
         variant="secondary"
-        onPress={copy.run}
+        onPress={() => copy(link)}
         style={styles.button}
       />
       <Button

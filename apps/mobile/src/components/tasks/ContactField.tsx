@@ -5,6 +5,7 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useContactSearch } from '../../hooks/useContactSearch';
 import { useRecord } from '../../hooks/useRecord';
+import { useSheet } from '../../hooks/useSheet';
 import type { TaskFormValues } from '../../lib/taskForm';
 import { spacing } from '../../theme';
 import { ContactRow } from '../contacts/ContactRow';
@@ -20,11 +21,11 @@ type Props = { control: Control<TaskFormValues> };
 export function ContactField({ control }: Props) {
   const { field, fieldState } = useController({ control, name: 'contactIds' });
   const contact = useRecord('contacts', field.value[0]);
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
 
   function choose({ id }: Contact) {
     field.onChange([id]);
-    setOpen(false);
+    sheet.close();
   }
 
   return (
@@ -35,9 +36,9 @@ export function ContactField({ control }: Props) {
         placeholder="Choose a contact"
         value={contact && contactLabel(contact)}
         error={fieldState.error?.message}
-        onPress={() => setOpen(true)}
+        onPress={sheet.open}
       />
-      <Sheet tall visible={open} title="Choose a contact" onClose={() => setOpen(false)}>
+      <Sheet tall {...sheet.props} title="Choose a contact">
         <ContactFinder onChoose={choose} />
       </Sheet>
     </>

@@ -1,9 +1,9 @@
 import { canWrite } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 import { useMembership } from '../../hooks/useMembership';
+import { useSheet } from '../../hooks/useSheet';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { EventSheet } from '../pickers/EventSheet';
 import { Row } from '../Row';
@@ -14,7 +14,7 @@ export function PhoneRows() {
   const mayScan = canWrite(useMembership().role);
   const { event, choose } = useCurrentEvent();
   const chooseEvent = useAction("Couldn't set the event", choose);
-  const [isChoosingEvent, setIsChoosingEvent] = useState(false);
+  const sheet = useSheet();
   const { waitingChanges, waitingScans, notSaved } = useSyncStatus();
   const unsentCount = waitingChanges + waitingScans + notSaved;
   return (
@@ -25,7 +25,7 @@ export function PhoneRows() {
             icon="location-outline"
             label="Current event"
             detail={event?.name ?? 'No event'}
-            onPress={() => setIsChoosingEvent(true)}
+            onPress={sheet.open}
           />
         )}
         {(mayScan || unsentCount > 0) && (
@@ -39,8 +39,7 @@ export function PhoneRows() {
       </RowGroup>
       <EventSheet
         title="File new scans under"
-        visible={isChoosingEvent}
-        onClose={() => setIsChoosingEvent(false)}
+        {...sheet.props}
         value={event?.id ?? null}
         onChange={chooseEvent.run}
       />
