@@ -19,7 +19,7 @@ export async function findTask({ db, teamId }: TeamScope, id: string): Promise<T
 }
 
 export async function saveTask(stamp: Stamp, task: Draft<Task>): Promise<Task> {
-  // A phone has no reminder for a task that is new to its owner, has a new time or is open again.
+  // No phone has a reminder yet for a task that is reassigned, has a new time or is open again.
   const result = await stamp.db.query<Task>(
     `INSERT INTO tasks AS saved (${STAMP_COLUMNS}, ${OWN_COLUMNS})
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
