@@ -1,4 +1,4 @@
-import { mean } from './statistics';
+import { highest, mean, sum } from './statistics';
 
 export type Point = { x: number; y: number };
 
@@ -10,6 +10,7 @@ export type Box = Point & { length: number; thickness: number; angle: number };
 
 export const QUARTER_TURN = Math.PI / 2;
 export const HALF_TURN = Math.PI;
+const PARALLEL_WITHIN = 0.15;
 
 export function rotate({ x, y }: Point, angle: number): Point {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
@@ -48,3 +49,42 @@ export const reversed = (box: Box): Box => ({ ...box, angle: box.angle + HALF_TU
 
 /** The angle between two lines, from none to a quarter turn, whichever way each is read. */
 export const angleBetween = (a: number, b: number) => Math.asin(Math.abs(Math.sin(a - b)));
+
+export const runsAcross = (box: Box, angle: number) =>
+  angleBetween(box.angle, angle) > QUARTER_TURN / 2;
+
+/** Only a long box has a direction of its own that can be trusted. */
+export const isLong = (box: Box) => box.length >= 2 * box.thickness;
+
+/** Where a point lies from the box's centre: x along its reading direction, y down from it. */
+export function offsetFrom(box: Box, point: Point): Point {
+  return rotate({ x: point.x - box.x, y: point.y - box.y }, -box.angle);
+}
+
+/** The point that lies at such an offset. */
+export function pointIn(box: Box, offset: Point): Point {
+  const { x, y } = rotate(offset, box.angle);
+  return { x: box.x + x, y: box.y + y };
+}
+
+/** The stretch of a box between two shares of its length. */
+export function partOf(box: Box, from: number, to: number): Box {
+  const centre = pointIn(box, { x: ((from + to - 1) / 2) * box.length, y: 0 });
+  return { ...box, ...centre, length: (to - from) * box.length };
+}
+
+export const endsOf = (box: Box): Point[] => [partOf(box, 0, 0), partOf(box, 1, 1)];
+
+/** The mean direction of the longest family of parallel lines. */
+export function mainAxis(boxes: Box[]): number {
+  const lines = boxes.filter(isLong);
+  const parallelTo = ({ angle }: Box) =>
+    lines.filter((line) => angleBetween(line.angle, angle) < PARALLEL_WITHIN);
+  const leader = highest(lines, (line) => sum(parallelTo(line).map(({ length }) => length)));
+  if (!leader) return 0;
+  const family = parallelTo(leader).map((line) => facing(line, leader.angle));
+  return Math.atan2(
+    sum(family.map(({ angle, length }) => length * Math.sin(angle))),
+    sum(family.map(({ angle, length }) => length * Math.cos(angle))),
+  );
+}

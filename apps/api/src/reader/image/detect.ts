@@ -1,36 +1,37 @@
-import { angleBetween, boxAround, facing, longAxis, type Box } from './box';
+import { findBackground } from './background';
+import { boxAround, isLong, longAxis, mainAxis, QUARTER_TURN, type Box, type Point } from './box';
 import type { Model } from './models';
 import { findPatches } from './patches';
 import { toPicture, toSharp, type Picture } from './photo';
-import { highest, sum } from './statistics';
 
-const LONG_SIDE = Number(process.env.DET ?? 960);
 /** The detector takes only sizes that are a multiple of this. */
 const GRID = 32;
-/** A patch that is less than this many times as long as it is thick has no direction of its own. */
-const LEAST_ELONGATION = 3;
-const PARALLEL_WITHIN = 0.15;
-const GROWTH = Number(process.env.GROW ?? 1.6);
+const PRINT_ABOVE = 0.3;
+const LEAST_MEAN_CHANCE = 0.55;
+const LEAST_PIXELS = 12;
+const GROWTH = { across: 1.6, along: 2.2 };
 
-/** Finds the lines of print, and the axis along which most of them lie. */
-export async function detectLines(photo: Picture, detector: Model) {
-  const scale = Math.max(photo.width, photo.height) / LONG_SIDE;
+/** Finds the card's lines of print in a copy of the photo that is `scale` times smaller. */
+export async function detectLines(photo: Picture, scale: number, detector: Model): Promise<Box[]> {
   const small = await shrink(photo, scale);
-  const patches = findPatches(await detector(small), small.width);
+  const patches = findPatches(await detector(small), small.width, PRINT_ABOVE)
+    .filter(
+      ({ pixels, meanValue }) => pixels.length >= LEAST_PIXELS && meanValue >= LEAST_MEAN_CHANCE,
+    )
+    .map(({ pixels }) => ({ pixels, box: enlarge(pixels, longAxis(pixels), scale) }));
 
-  const axis = mainAxis(patches.map((patch) => boxAround(patch, longAxis(patch))).filter(isLong));
-  const boxes = patches.map((patch) => {
-    const core = boxAround(patch, longAxis(patch));
-    return enlarge(isLong(core) ? core : boxAround(patch, axis), scale);
-  });
-  return { boxes, axis };
+  const background = findBackground(
+    patches.map(({ box }) => box),
+    photo,
+  );
+  const onCard = patches.filter(({ box }) => !background.has(box));
+  const axis = mainAxis(onCard.map(({ box }) => box));
+  return onCard.map(({ pixels, box }) => (isLong(box) ? box : alignShort(pixels, axis, scale)));
 }
 
-const isLong = (box: Box) => box.length >= LEAST_ELONGATION * box.thickness;
-
 function shrink(photo: Picture, scale: number): Promise<Picture> {
-  const width = Math.max(1, Math.round(photo.width / scale));
-  const height = Math.max(1, Math.round(photo.height / scale));
+  const width = Math.round(photo.width / scale);
+  const height = Math.round(photo.height / scale);
   const padding = (size: number) => Math.ceil(size / GRID) * GRID - size;
   return toPicture(
     toSharp(photo)
@@ -39,27 +40,23 @@ function shrink(photo: Picture, scale: number): Promise<Picture> {
   );
 }
 
-/** The mean direction of the longest family of parallel lines. */
-export function mainAxis(boxes: Box[]): number {
-  const parallelTo = ({ angle }: Box) =>
-    boxes.filter((box) => angleBetween(box.angle, angle) < PARALLEL_WITHIN);
-  const leader = highest(boxes, (box) => sum(parallelTo(box).map(({ length }) => length)));
-  if (!leader) return 0;
-  const family = parallelTo(leader).map((box) => facing(box, leader.angle));
-  return Math.atan2(
-    sum(family.map(({ angle, length }) => length * Math.sin(angle))),
-    sum(family.map(({ angle, length }) => length * Math.cos(angle))),
-  );
+/** A word or two lies along the card's other lines, or else squarely across them. */
+function alignShort(pixels: Point[], axis: number, scale: number): Box {
+  const along = enlarge(pixels, axis, scale);
+  return along.thickness > 1.25 * along.length
+    ? enlarge(pixels, axis + QUARTER_TURN, scale)
+    : along;
 }
 
 /** The detector marks only a line's core, shrunk by a margin that follows from its shape. */
-function enlarge(core: Box, scale: number): Box {
-  const margins = (GROWTH * core.length * core.thickness) / (core.length + core.thickness);
+function enlarge(pixels: Point[], angle: number, scale: number): Box {
+  const core = boxAround(pixels, angle);
+  const margin = (core.length * core.thickness) / (core.length + core.thickness);
   return {
     x: (core.x + 0.5) * scale,
     y: (core.y + 0.5) * scale,
-    length: (core.length + margins) * scale,
-    thickness: (core.thickness + margins) * scale,
-    angle: core.angle,
+    length: (core.length + GROWTH.along * margin) * scale,
+    thickness: (core.thickness + GROWTH.across * margin) * scale,
+    angle,
   };
 }

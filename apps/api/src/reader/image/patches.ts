@@ -1,39 +1,35 @@
 import type { Point } from './box';
 
-const PRINT_ABOVE = 0.3;
-const LEAST_MEAN_CHANCE = 0.55;
-const LEAST_PIXELS = 12;
+export type Patch = { pixels: Point[]; meanValue: number };
 
-/** Groups the touching pixels that the detector takes for print: one patch a line. */
-export function findPatches(chances: Float32Array, width: number): Point[][] {
-  const unvisited = chances.slice();
-  const patches: Point[][] = [];
+/** Groups the touching pixels whose values, given row by row, are above the threshold. */
+export function findPatches(values: Float32Array, width: number, threshold: number): Patch[] {
+  const unvisited = values.slice();
+  const patches: Patch[] = [];
   for (let index = 0; index < unvisited.length; index += 1) {
-    if ((unvisited[index] ?? 0) <= PRINT_ABOVE) continue;
-    const start = { x: index % width, y: Math.floor(index / width) };
-    const { pixels, meanChance } = flood(unvisited, width, start);
-    if (pixels.length >= LEAST_PIXELS && meanChance >= LEAST_MEAN_CHANCE) patches.push(pixels);
+    if ((unvisited[index] ?? 0) > threshold)
+      patches.push(flood(unvisited, width, threshold, index));
   }
   return patches;
 }
 
-/** Collects the patch that holds `start`, and wipes it from `chances`. */
-function flood(chances: Float32Array, width: number, start: Point) {
+/** Collects the patch that holds the pixel at `start`, and wipes it from `values`. */
+function flood(values: Float32Array, width: number, threshold: number, start: number): Patch {
   const pixels: Point[] = [];
   let total = 0;
   const visit = (x: number, y: number) => {
-    const chance = chances[y * width + x] ?? 0;
-    if (x < 0 || x >= width || chance <= PRINT_ABOVE) return;
-    chances[y * width + x] = 0;
-    total += chance;
+    const value = values[y * width + x] ?? 0;
+    if (x < 0 || x >= width || value <= threshold) return;
+    values[y * width + x] = 0;
+    total += value;
     pixels.push({ x, y });
   };
-  visit(start.x, start.y);
+  visit(start % width, Math.floor(start / width));
   for (const { x, y } of pixels) {
     visit(x - 1, y);
     visit(x + 1, y);
     visit(x, y - 1);
     visit(x, y + 1);
   }
-  return { pixels, meanChance: total / pixels.length };
+  return { pixels, meanValue: total / pixels.length };
 }

@@ -20,16 +20,6 @@ export async function decodePhoto(file: Uint8Array): Promise<Picture> {
   }
 }
 
-/** Turns the photo by the quarter turns that bring print running at `angle` nearest to level. */
-export async function encodeUpright(photo: Picture, angle: number) {
-  const quarterTurns = Math.round(angle / (Math.PI / 2));
-  const { data, info } = await toSharp(photo)
-    .rotate(-90 * quarterTurns)
-    .jpeg({ quality: PHOTO.quality * 100 })
-    .toBuffer({ resolveWithObject: true });
-  return { jpeg: data, width: info.width, height: info.height };
-}
-
 export function toSharp({ pixels, width, height }: Picture): Sharp {
   return sharp(pixels, { raw: { width, height, channels: CHANNELS } });
 }

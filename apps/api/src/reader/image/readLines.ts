@@ -1,44 +1,40 @@
-import type { TextLine } from '../textLine';
-import { angleBetween, facing, QUARTER_TURN, rotate } from './box';
-import { decodeGlyphs } from './decode';
-import { detectLines } from './detect';
+import { facing, QUARTER_TURN, runsAcross, type Box } from './box';
+import { findLines } from './findLines';
+import { weightOf } from './glyph';
+import { readLine, retryStretched, type Line } from './line';
 import type { Models } from './models';
-import { readingAngle } from './orient';
+import { readEitherWay, readingAngle } from './orient';
 import type { Picture } from './photo';
-import { mean } from './statistics';
-import { cutStrip, naturalWidth } from './strip';
+import { findColumnAngle, readAsColumn } from './vertical';
 
+/** Reads a photo's lines. `angle` is the direction in which the card's level print runs. */
 export async function readLines(photo: Picture, models: Models) {
-  const { boxes, axis } = await detectLines(photo, models.detector);
-  const angle = await readingAngle(photo, boxes, axis, models.direction);
-  const lines: TextLine[] = [];
-  for (const found of boxes) {
-    const box = facing(found, angle);
-    const glyphs = decodeGlyphs(
-      await models.recogniser(
-        cutStrip(
-          photo,
-          box,
-          Math.max(16, Math.round(naturalWidth(box) * Number(process.env.STRETCH ?? 1))),
-        ),
-      ),
-      models.alphabet,
-    );
-    const score = mean(glyphs.map((g) => g.score));
-    if (score < 0.5) continue;
-    const c = rotate({ x: box.x - photo.width / 2, y: box.y - photo.height / 2 }, -angle);
-    const height = box.thickness * 0.6,
-      width = box.length - box.thickness * 0.4;
-    lines.push({
-      text: glyphs.map((g) => g.character).join(''),
-      score,
-      characterScores: glyphs.map((g) => g.score),
-      x: Math.round(c.x + 800 - width / 2),
-      y: Math.round(c.y + 800 - height / 2),
-      width: Math.round(width),
-      height: Math.round(height),
-      vertical: angleBetween(box.angle, angle) > QUARTER_TURN / 2,
-    });
+  const boxes = await findLines(photo, models.detector);
+  const angle = await readingAngle(photo, boxes, models);
+  const lines: Line[] = [];
+  for (const box of boxes) {
+    const read = runsAcross(box, angle) ? readEitherWay : readLine;
+    lines.push(await retryStretched(photo, await read(photo, facing(box, angle), models), models));
   }
-  return { lines: lines.sort((a, b) => a.y - b.y), angle };
+
+  const downwards = await findColumnAngle(photo, lines, angle, models);
+  return downwards === undefined
+    ? { lines, angle }
+    : readVerticalCard(photo, boxes, downwards, models);
+}
+
+async function readVerticalCard(photo: Picture, boxes: Box[], downwards: number, models: Models) {
+  const angle = downwards - QUARTER_TURN;
+  const lines: Line[] = [];
+  for (const box of boxes) {
+    if (runsAcross(box, angle)) {
+      // Latin print and numbers lie on their side in a column.
+      const sideways = await readLine(photo, facing(box, downwards), models);
+      const column = await readAsColumn(photo, sideways, models);
+      lines.push(weightOf(sideways.glyphs) > 1 + 1.5 * weightOf(column.glyphs) ? sideways : column);
+    } else {
+      lines.push(await readLine(photo, facing(box, angle), models));
+    }
+  }
+  return { lines, angle };
 }
