@@ -2,6 +2,7 @@ import { errorAnswerSchema } from '@cardhaul/domain';
 import type { ZodType } from 'zod';
 import type { Services } from '../device/services';
 import { ApiError, offlineError } from './apiError';
+import { withinTime } from './withinTime';
 
 const ANSWER_TIMEOUT_MS = 20_000;
 const DOWNLOAD_TIMEOUT_MS = 90_000;
@@ -68,20 +69,18 @@ export function createApi(
     }
   }
 
-  // A phone's fetch has no timeout of its own.
+  // A phone's fetch has no timeout of its own, and on Android an aborted body may never settle.
   async function fetchWithin(timeoutMs: number, url: string, init: RequestInit): Promise<Answer> {
     const call = new AbortController();
-    const abortIn = (milliseconds: number) => setTimeout(() => call.abort(), milliseconds);
-    let timer = abortIn(timeoutMs);
     calls.add(call);
     try {
-      const response = await fetch(url, { ...init, signal: call.signal });
-      clearTimeout(timer);
-      timer = abortIn(DOWNLOAD_TIMEOUT_MS);
-      const body = await response.text();
+      const response = await withinTime(timeoutMs, fetch(url, { ...init, signal: call.signal }));
+      const body = await withinTime(DOWNLOAD_TIMEOUT_MS, response.text());
       return { status: response.status, body, retryAfter: response.headers.get('Retry-After') };
+    } catch (error) {
+      call.abort();
+      throw error;
     } finally {
-      clearTimeout(timer);
       calls.delete(call);
     }
   }

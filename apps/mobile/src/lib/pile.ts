@@ -29,6 +29,7 @@ const WAIT_REMARKS: Record<WaitReason, string> = {
   offline: 'Waiting for a connection',
   busy: 'Waiting for the server',
   plan: 'Waiting for more card reads',
+  role: 'Waiting until you can scan again',
 };
 
 export const waitRemark = ({ waiting }: ScanJob) =>

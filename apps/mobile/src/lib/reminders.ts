@@ -1,8 +1,8 @@
 import { contactLabel, type Contact, type Task } from '@cardhaul/domain';
 import type { Notifications, Reminder } from '../device/notifications';
 import type { Services } from '../device/services';
-import { takeTurns } from '../sync/turns';
 import { byDueTime } from './taskLists';
+import { takeTurns } from './turns';
 
 type Device = Pick<Services, 'notifications' | 'now'>;
 type Work = { userId: string; tasks: readonly Task[]; contacts: readonly Contact[] };

@@ -3,6 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createApi, type Api } from '../lib/api';
 import { hasCode, type ApiError } from '../lib/apiError';
+import { takeTurns } from '../lib/turns';
 import { createListeners } from './listeners';
 import {
   forgetFormerTeams,
@@ -14,7 +15,6 @@ import {
   TOKEN_KEY,
 } from './storedSession';
 import type { SyncServices } from './syncServices';
-import { takeTurns } from './turns';
 import { openWorkspace, type Workspace } from './workspace';
 
 export type SessionStatus = 'loading' | 'signedOut' | 'noTeam' | 'removed' | 'inTeam';

@@ -20,8 +20,8 @@ export function startTriggers(services: SyncServices, token: string, parts: Part
   const socket = new Socket(`${services.apiUrl}/hub`, token, {
     onChanged: (names) => {
       void pull(names);
-      // Scans may be waiting for a plan with more card reads.
-      if (names.includes('plan')) void send();
+      // Scans may be waiting for more card reads, or for a role that may scan.
+      if (names.includes('plan') || names.includes('members')) void send();
     },
     onConnected: catchUp,
     // The server closes a removed member's socket, and a pull finds that out.

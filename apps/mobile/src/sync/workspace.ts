@@ -35,7 +35,6 @@ export async function openWorkspace(services: SyncServices, owner: Owner, sessio
   const pulls = createPulls({ pulled, queryClient, refreshAccount: session.refreshAccount });
   const runner = new ScanRunner({ api, files, store, isOffline, photos: services.photos });
   const replay = new RetryLoop(() => replayNext({ api, files, outbox, pulled }));
-  const send = () => Promise.all([replay.run(), runner.run()]);
 
   async function showAndSend(storing: Promise<void>) {
     await storing;
@@ -46,6 +45,11 @@ export async function openWorkspace(services: SyncServices, owner: Owner, sessio
 
   const scans = createScanQueue({ services, files, store, runner, submit });
   await scans.resumeSaves();
+
+  async function send() {
+    await scans.resumeSaves();
+    await Promise.all([replay.run(), runner.run()]);
+  }
 
   const attachmentsById = cached(() => new Map(data.attachments().map((each) => [each.id, each])));
   let status = statusOf(data, isOffline());

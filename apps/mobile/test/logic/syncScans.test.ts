@@ -1,3 +1,4 @@
+import { LIMITS } from '@cardhaul/domain';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cannedPhoto, failingPhoto } from '../../../api/test/support/cannedPhoto';
@@ -64,6 +65,15 @@ test('what was read can be reviewed after a restart with no network', async () =
   assert.equal(scanOn(phone).extraction.fields.first_name.value, 'Ann');
 });
 
+test('a scan whose stored reading was damaged is read again', async () => {
+  const { phone, id } = await scanned();
+  const reading = phone.files.names().find((name) => name.endsWith(`${id}.json`));
+  await phone.files.writeText(reading, '{"fields":{"first_na');
+  await phone.restart();
+  await phone.sync();
+  assert.equal(scanOn(phone).extraction.fields.first_name.value, 'Ann');
+});
+
 test('what was read takes no room in AsyncStorage', async () => {
   const { phone } = await scanned();
   assert.doesNotMatch([...phone.storage.values.values()].join(), /confidence/);
@@ -87,6 +97,7 @@ test('a failed scan is read when it is retried', async () => {
 for (const [reason, refusal] of Object.entries({
   busy: apiRefusal(503, 'BUSY', 'The reader is busy.'),
   plan: apiRefusal(402, 'PLAN_LIMIT', 'The card reads are used up.'),
+  role: apiRefusal(403, 'READ_ONLY', 'Read-only access'),
 })) {
   test(`a scan that the server puts off waits, with "${reason}" as its reason`, async () => {
     const { phone } = await scanned(ANNS_CARD, onlyFor(/extract/, refusal));
@@ -149,6 +160,23 @@ test('a contact typed in for a file that is no photo is saved without it', async
   assert.deepEqual((await onServer(phone, 'contacts'))[0].images, []);
 });
 
+test('a contact whose photo has gone from the phone still arrives, with its note', async () => {
+  const { phone, id, scans } = await scannedOffline();
+  await scans.addNote(id, { text: 'Wants a demo' });
+  await scans.save(id, ANN);
+  await phone.files.remove(phone.keptFiles()[0]);
+  await phone.goOnline();
+  assert.deepEqual(await noteTextsOnServer(phone), ['Wants a demo']);
+});
+
+test('a contact whose photo is too large to send still arrives, with its note', async () => {
+  const { phone, id, scans } = await scanned(Buffer.concat([ANNS_CARD], LIMITS.imageBytes + 1));
+  await scans.addNote(id, { text: 'Wants a demo' });
+  await scans.save(id, ANN);
+  await phone.sync();
+  assert.deepEqual(await noteTextsOnServer(phone), ['Wants a demo']);
+});
+
 test('the notes of a scan land on the contact that it is merged into', async () => {
   const { phone, id, scans } = await scannedOffline();
   const existing = await phone.workspace.create('contacts', { first_name: 'Ann' });
@@ -191,6 +219,15 @@ for (const writes of [0, 1, 2, 3]) {
     assert.deepEqual([cards.length, notes.length, phone.keptFiles().length], [1, 1, 1]);
   });
 }
+
+test('a save that a full phone cut short goes through once there is room', async (context) => {
+  const { phone, id, scans } = await scanned();
+  const refuse = () => Promise.reject(new Error('No space left on device'));
+  context.mock.method(phone.storage, 'multiSet', refuse, { times: 1 });
+  await assert.rejects(scans.save(id, ANN));
+  await phone.sync();
+  assert.equal((await onServer(phone, 'contacts')).length, 1);
+});
 
 test('discarding a scan removes its photo and its recording', async () => {
   const { phone, id, scans } = await scanned();

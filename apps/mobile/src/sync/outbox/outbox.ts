@@ -1,6 +1,6 @@
+import { takeTurns } from '../../lib/turns';
 import type { KeptFiles } from '../keptFiles';
 import type { Shelf } from '../teamStorage';
-import { takeTurns } from '../turns';
 import type { OutboxItem } from './outboxItem';
 
 /** `position` keeps the order across a restart; the phone's clock could not be trusted to. */

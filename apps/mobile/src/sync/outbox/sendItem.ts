@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Api } from '../../lib/api';
-import { hasCode } from '../../lib/apiError';
+import { ApiError, hasCode } from '../../lib/apiError';
 import { uploadTimeoutMs, type Attachment, type KeptFiles } from '../keptFiles';
 import type { PulledCollections } from '../records/pulledCollection';
 import type { AnyRecord } from '../records/table';
@@ -49,7 +49,7 @@ async function sendInsert(sending: Sending, item: Queued<Insert>): Promise<AnyRe
   return post(item.payload);
 }
 
-/** A file that is no photo is left out, or it would sink the contact that was typed in its place. */
+/** A photo that can never be sent is left out, or it would sink the contact and its notes. */
 async function uploadPhotos(
   sending: Sending,
   { payload, attachments }: Queued<Insert<'contacts'>>,
@@ -59,7 +59,8 @@ async function uploadPhotos(
     try {
       await upload(sending, attachment);
     } catch (error) {
-      if (!hasCode(error, 'UNSUPPORTED_TYPE')) throw error;
+      const isGoneFromPhone = !(error instanceof ApiError);
+      if (!isGoneFromPhone && !hasCode(error, 'UNSUPPORTED_TYPE', 'TOO_LARGE')) throw error;
       images = images.filter(({ id }) => id !== attachment.id);
     }
   }

@@ -2,8 +2,8 @@ import type { CollectionName, Page } from '@cardhaul/domain';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Api } from '../../lib/api';
+import { takeTurns } from '../../lib/turns';
 import { fetchAfresh } from '../queries';
-import { takeTurns } from '../turns';
 import type { RecordFiles, SavedRecords } from './recordFiles';
 import { EMPTY_TABLE, findIn, withRecords, type AnyRecord, type Table } from './table';
 

@@ -4,7 +4,7 @@ import type { OutboxItem } from '../outbox/outboxItem';
 
 export type ScanState = 'captured' | 'uploading' | 'extracting' | 'review' | 'saved' | 'failed';
 
-export type WaitReason = 'offline' | 'busy' | 'plan';
+export type WaitReason = 'offline' | 'busy' | 'plan' | 'role';
 
 /** Show it by `mediaUrl(id)`. Its measurements are the original's, also once it is resized. */
 export type ScanPhoto = Attachment & { width: number; height: number; is_resized: boolean };

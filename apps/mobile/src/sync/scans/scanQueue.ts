@@ -140,9 +140,9 @@ export function createScanQueue({ services, files, store, runner, submit }: Part
     /** Has a scan read ahead of the backlog, until the returned function is called. */
     hurry: (id: string) => runner.hurry(id),
 
-    /** Finishes the saves that the app's end cut short. */
+    /** Finishes the saves that the app's end or a full phone cut short. */
     resumeSaves: async () => {
-      const cutShort = store.all().filter(({ handover }) => handover);
+      const cutShort = store.all().filter(({ id, handover }) => handover && !saves.has(id));
       await Promise.allSettled(cutShort.map(({ id }) => handOver(id)));
     },
   };

@@ -37,8 +37,8 @@ export class ScanReader {
         return true;
       }
       await this.advance(scan, 'captured');
-      // Trying again cannot help until the plan changes, and that wakes the queue.
-      if (reason === 'plan') return false;
+      // Trying again cannot help until the plan or the role changes, and that wakes the queue.
+      if (reason === 'plan' || reason === 'role') return false;
       throw error;
     }
   }
@@ -85,6 +85,7 @@ export class ScanReader {
 
   private async reasonToWait({ id }: ScanJob, error: unknown): Promise<WaitReason | null> {
     if (hasCode(error, 'PLAN_LIMIT')) return 'plan';
+    if (hasCode(error, 'READ_ONLY')) return 'role';
     if (hasCode(error, 'BUSY', 'RATE_LIMITED', 'UNAVAILABLE', 'STORAGE_FULL')) return 'busy';
     if (hasCode(error, 'INTERNAL')) return null;
     const failure = await judgeFailure(error, this.parts.api);

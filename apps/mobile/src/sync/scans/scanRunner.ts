@@ -1,8 +1,8 @@
 import type { Api } from '../../lib/api';
+import { takeTurns } from '../../lib/turns';
 import type { KeptFiles } from '../keptFiles';
 import { RetryLoop } from '../retryLoop';
 import type { SyncServices } from '../syncServices';
-import { takeTurns } from '../turns';
 import { isResized, resizePhotos } from './resizePhotos';
 import { isUnread, type ScanJob } from './scanJob';
 import { ScanReader } from './scanReader';

@@ -1,7 +1,7 @@
 import type { Extraction } from '@cardhaul/domain';
+import { takeTurns } from '../../lib/turns';
 import type { SyncServices } from '../syncServices';
 import { openShelf, type Shelf } from '../teamStorage';
-import { takeTurns } from '../turns';
 import type { ScanJob, WaitReason } from './scanJob';
 
 type StoredScan = Omit<ScanJob, 'extraction' | 'waiting'>;
@@ -82,14 +82,20 @@ export class ScanStore {
     this.changed();
   }
 
-  /** A scan that the app's end cut off, or whose reading is lost, waits to be read again. */
+  /** A scan that the app's end cut off, or whose reading is lost or damaged, is read again. */
   private async resume(stored: StoredScan): Promise<ScanJob> {
     const scan = { ...stored, waiting: null, extraction: null };
     if (stored.state === 'failed' || stored.state === 'saved') return scan;
-    const json =
-      stored.state === 'review' && (await this.device.files.readText(this.fileOf(scan.id)));
-    if (!json) return { ...scan, state: 'captured' };
-    return { ...scan, extraction: JSON.parse(json) as Extraction };
+    const extraction = stored.state === 'review' ? await this.readExtraction(scan.id) : null;
+    return { ...scan, extraction, state: extraction ? 'review' : 'captured' };
+  }
+
+  private async readExtraction(id: string): Promise<Extraction | null> {
+    try {
+      return JSON.parse((await this.device.files.readText(this.fileOf(id))) ?? '') as Extraction;
+    } catch {
+      return null;
+    }
   }
 
   private async write(scan: ScanJob) {
