@@ -20,4 +20,9 @@ const services: Services = {
   billing: createFakeBilling(),
 };
 
+// A phone's multiline fields grow with their text. A browser's have to be told to.
+if (isBrowser) {
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
+}
+
 registerRootComponent(() => <App services={services} />);

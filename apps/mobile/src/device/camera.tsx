@@ -1,6 +1,7 @@
 import { Camera as NativeCamera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
+import { withinTime } from '../lib/withinTime';
 import type { Photo } from './photos';
 
 export type Shutter = { takePhoto: () => Promise<Photo> };
@@ -12,7 +13,7 @@ export type ViewfinderProps = {
   /** Take no photo before this: Android would never answer. */
   onReady: () => void;
   onFail: () => void;
-  /** Repeats about twice a second while a QR code is in view. */
+  /** Repeats while a QR code is in view: twice a second, and for each frame in which it moves. */
   onCode?: (code: string) => void;
 };
 
@@ -23,13 +24,18 @@ export type Camera = {
   Viewfinder: ComponentType<ViewfinderProps>;
 };
 
+// Android never answers for a photo that was under way when the camera closed.
+const PHOTO_TIMEOUT_MS = 15_000;
+
 function Viewfinder({ ref, facing, flash, onReady, onFail, onCode }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (!camera.current) throw new Error('The camera closed before the photo was taken.');
-      return camera.current.takePictureAsync({ quality: 0.9 });
+      // Android would otherwise re-encode the full-size photo while the next card waits.
+      const options = { quality: 0.9, skipProcessing: true };
+      return withinTime(PHOTO_TIMEOUT_MS, camera.current.takePictureAsync(options));
     },
   }));
 

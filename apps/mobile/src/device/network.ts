@@ -1,4 +1,4 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 
 export type Network = {
   /**
@@ -8,10 +8,16 @@ export type Network = {
   onReconnect: (listener: () => void) => () => void;
 };
 
+const isSameNetwork = (first: NetworkState, second: NetworkState) =>
+  first.type === second.type && first.isInternetReachable === second.isInternetReachable;
+
 export const phoneNetwork: Network = {
   onReconnect(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) listener();
+    let last: NetworkState = {};
+    // Android reports the same network again whenever its speed or signal changes.
+    const subscription = addNetworkStateListener((state) => {
+      if (state.isConnected && !isSameNetwork(state, last)) listener();
+      last = state;
     });
     return () => subscription.remove();
   },

@@ -1,21 +1,18 @@
-import { useState } from 'react';
-import type { Shutter } from '../device/camera';
+import { useEffect, useState } from 'react';
 import type { Photo } from '../device/photos';
-import { errorMessage } from '../lib/errorMessage';
 import { pickPhotos } from '../lib/pickPhotos';
 import type { TabProps } from '../navigation/routes';
-import { takeTurns } from '../sync/turns';
 import { useAction } from './useAction';
 import { useBatchTags } from './useBatchTags';
 import { useCurrentEvent } from './useCurrentEvent';
 import { useScans } from './useScans';
 import { useServices } from './useServices';
+import { useShutter } from './useShutter';
 import { useWorkspace } from './useWorkspace';
 
 export type CaptureMode = 'single' | 'two-sided' | 'batch';
 
 const MOST_PHOTOS_AT_ONCE = 50;
-const NOT_TAKEN = "Couldn't take the photo";
 
 /** Turns photos, taken or imported, into scans, and goes wherever the mode leads next. */
 export function useCapture({ navigation, route }: TabProps<'Scan'>) {
@@ -26,14 +23,19 @@ export function useCapture({ navigation, route }: TabProps<'Scan'>) {
   const batch = useBatchTags();
   const [mode, setMode] = useState<CaptureMode>('single');
   const [lastScanId, setLastScanId] = useState<string>();
-  const [inTurn] = useState(takeTurns);
   const front = pile.find(({ id }) => id === route.params?.backOf);
 
   const askForBack = (backOf: string) => navigation.setParams({ backOf });
 
+  // Whoever comes back later has another card in hand, which must not become this one's back.
+  useEffect(
+    () => navigation.addListener('blur', () => navigation.setParams({ backOf: undefined })),
+    [navigation],
+  );
+
   function finishCard(scanId: string) {
     navigation.setParams({ backOf: undefined });
-    if (mode !== 'batch') navigation.navigate('Review', { scanId });
+    if (mode !== 'batch' && navigation.isFocused()) navigation.navigate('Review', { scanId });
   }
 
   async function addToPile(photo: Photo, code: string | null) {
@@ -57,20 +59,11 @@ export function useCapture({ navigation, route }: TabProps<'Scan'>) {
       return;
     }
     const scanId = await addToPile(photo, code);
-    if (mode === 'two-sided') askForBack(scanId);
+    if (mode === 'two-sided' && navigation.isFocused()) askForBack(scanId);
     else finishCard(scanId);
   }
 
-  const shoot = async (shutter: Shutter, code: string | null) =>
-    addSide(await shutter.takePhoto(), code);
-  const shootOnce = useAction(NOT_TAKEN, shoot);
-
-  // In a batch no press is ignored. They take turns, as iOS refuses a photo while it takes one.
-  function shootInTurn(shutter: Shutter, code: string | null) {
-    inTurn(() => shoot(shutter, code)).catch((error: unknown) =>
-      services.dialogs.alert(NOT_TAKEN, errorMessage(error)),
-    );
-  }
+  const shutter = useShutter(addSide, { queuesPresses: mode === 'batch' && !front });
 
   const importPhotos = useAction("Couldn't import the photo", async () => {
     const [first, ...others] = await pickPhotos(services, front ? 1 : MOST_PHOTOS_AT_ONCE);
@@ -94,7 +87,8 @@ export function useCapture({ navigation, route }: TabProps<'Scan'>) {
     awaitsBack: front !== undefined,
     askForBack,
     skipBack: () => front && finishCard(front.id),
-    takePhoto: mode === 'batch' && !front ? shootInTurn : shootOnce.run,
+    takePhoto: shutter.press,
+    isTakingPhoto: shutter.isBusy,
     importPhotos: importPhotos.run,
   };
 }

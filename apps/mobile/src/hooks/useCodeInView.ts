@@ -1,21 +1,21 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-// The camera repeats a code every 500 ms. One that lingered would put its person on the next card.
+// The camera repeats a code at least every 500 ms. One that lingered would end up on the next card.
 const GONE_AFTER_MS = 900;
 
 /** The QR code that the camera can see right now. */
 export function useCodeInView() {
-  const [sighting, setSighting] = useState<{ code: string } | null>(null);
+  const [code, setCode] = useState<string | null>(null);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timer.current), []);
 
-  useEffect(() => {
-    if (!sighting) return;
-    const timer = setTimeout(() => setSighting(null), GONE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [sighting]);
+  const forget = () => setCode(null);
 
-  return {
-    code: sighting?.code ?? null,
-    see: (code: string) => setSighting({ code }),
-    forget: () => setSighting(null),
-  };
+  function see(seen: string) {
+    setCode(seen);
+    clearTimeout(timer.current);
+    timer.current = setTimeout(forget, GONE_AFTER_MS);
+  }
+
+  return { code, see, forget };
 }

@@ -90,6 +90,26 @@ describe('the camera', () => {
     expect(phone.camera.viewfinder).toBeNull();
   });
 
+  test('keeps a photo that was still being taken when the pile was opened', async () => {
+    const phone = await startBatch();
+    const finishPhoto = phone.camera.slowDown();
+    phone.camera.scene = cardOf('Ann Lee');
+    await press('Take photo');
+    await press(/^Open the pile/);
+    await act(finishPhoto);
+    expect(await screen.findByText('Ann Lee')).toBeOnTheScreen();
+  });
+
+  test("stops waiting for a card's back once the tab is left", async () => {
+    const phone = await openScanTab(member);
+    await press('Both sides');
+    await photograph(phone, cardOf('Ann Lee'));
+    await screen.findByText('Now turn the card over');
+    await openTab('Contacts');
+    await openTab('Scan');
+    expect(screen.queryByText('Now turn the card over')).not.toBeOnTheScreen();
+  });
+
   test('gives one contact both sides of a card', async () => {
     const phone = await openScanTab(member);
     await press('Both sides');

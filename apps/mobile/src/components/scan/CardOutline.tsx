@@ -41,6 +41,8 @@ const stylesFor = ({ colours }: Theme) =>
       borderWidth: SHADE_WIDTH,
       borderRadius: SHADE_WIDTH + radius.lg,
       borderColor: colours.scrim,
+      // Unless the view clips, iOS draws its border into a bitmap, here one of 74 MB.
+      overflow: 'hidden',
     },
     outline: {
       position: 'absolute',

@@ -15,8 +15,8 @@ export function Scanner(tab: TabProps<'Scan'>) {
   const { access, markFailed, retry } = useCameraAccess();
   const [flash, setFlash] = useState(false);
   const [facing, setFacing] = useState<'back' | 'front'>('back');
-  // Only unmounting frees the camera on Android.
-  const isFocused = useIsFocused();
+  // Only unmounting frees the camera on Android, but it also drops a photo that is under way.
+  const needsCamera = useIsFocused() || capture.isTakingPhoto;
 
   if (access === 'denied' || access === 'failed') {
     return (
@@ -38,7 +38,7 @@ export function Scanner(tab: TabProps<'Scan'>) {
   };
   return (
     <Screen title="Scan" leading={flashAction} actions={[flipAction]}>
-      {isFocused && access === 'allowed' && (
+      {needsCamera && access === 'allowed' && (
         <CameraStage capture={capture} facing={facing} flash={flash} onFail={markFailed} />
       )}
     </Screen>
