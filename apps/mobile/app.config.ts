@@ -11,9 +11,6 @@ import { version } from './package.json';
 import { releaseApiUrl } from './src/lib/releaseApiUrl';
 import { darkColours, lightColours } from './src/theme/colours';
 
-// A wrong address stops the build here, before it can stop the app on someone's phone.
-if (process.env.EXPO_PUBLIC_API_URL !== undefined) releaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
-
 const APP_ID = 'com.cardhaul.app';
 
 const cameraPermission = 'Cardhaul uses the camera to scan business cards and event badges.';
@@ -98,4 +95,11 @@ const withoutPush: ConfigPlugin = (base) =>
     return entitlements;
   });
 
-export default withoutPush(withLargerStorage(config));
+export default function appConfig(): ExpoConfig {
+  // A wrong or missing address stops the build here, before it can stop the app on someone's phone.
+  // Commands that build no release, such as `expo install`, need none.
+  const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+  if (apiUrl || process.env.NODE_ENV === 'production') releaseApiUrl(apiUrl);
+  // A copy, since plugins change what they are given and Expo may call this twice.
+  return withoutPush(withLargerStorage({ ...config }));
+}
