@@ -1,6 +1,6 @@
 import { Camera as NativeCamera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { withinTime } from '../lib/withinTime';
 import type { Photo } from './photos';
 
@@ -27,6 +27,10 @@ export type Camera = {
 // Android never answers for a photo that was under way when the camera closed.
 const PHOTO_TIMEOUT_MS = 15_000;
 
+// Pro iPhones cannot focus as near as a card that fills the outline. At about 1.6 times, it is
+// held further away.
+const BACK_ZOOM = Platform.OS === 'ios' ? 0.1 : 0;
+
 function Viewfinder({ ref, facing, flash, onReady, onFail, onCode }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);
 
@@ -44,6 +48,7 @@ function Viewfinder({ ref, facing, flash, onReady, onFail, onCode }: ViewfinderP
       ref={camera}
       style={StyleSheet.absoluteFill}
       facing={facing}
+      zoom={facing === 'back' ? BACK_ZOOM : 0}
       flash={flash ? 'on' : 'off'}
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
       // On Android `data` is only display text, such as the name in a vCard.
