@@ -10,9 +10,9 @@ import {
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-export type AudioSource = { uri: string; headers?: Record<string, string> };
+type AudioSource = { uri: string; headers?: Record<string, string> };
 
-export type RecordingListener = {
+type RecordingListener = {
   onProgress: (seconds: number) => void;
   /** The phone cut the recording short: a call came in, or time ran out. */
   onInterrupted: () => void;
@@ -20,7 +20,7 @@ export type RecordingListener = {
 /** `stop` gives the address of an m4a file in the cache. */
 export type Recorder = { stop: () => Promise<string> };
 
-export type PlaybackListener = {
+type PlaybackListener = {
   onProgress: (seconds: number) => void;
   onFinished: () => void;
   onFailed: () => void;

@@ -1,7 +1,7 @@
 import type { ProProductId, Receipt } from '@cardhaul/domain';
 
 /** `price` is the store's own wording, in the buyer's currency: "£24.99". */
-export type Product = { id: ProProductId; price: string };
+type Product = { id: ProProductId; price: string };
 
 /** The app store's billing. A receipt grants nothing until the server has checked it. */
 export type Billing = {

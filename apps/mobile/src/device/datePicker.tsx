@@ -2,7 +2,7 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 
-export type DateRequest = { value: Date; mode: 'date' | 'datetime'; earliest?: Date };
+type DateRequest = { value: Date; mode: 'date' | 'datetime'; earliest?: Date };
 
 export type CalendarProps = DateRequest & {
   onChange: (date: Date) => void;

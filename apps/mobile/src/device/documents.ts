@@ -3,7 +3,7 @@ import { File, UploadType } from 'expo-file-system';
 
 export type PickedPdf = { uri: string; name: string; bytes: number };
 
-export type UploadRequest = {
+type UploadRequest = {
   /** A picked PDF or photo. It goes as the multipart field `file`. */
   uri: string;
   url: string;

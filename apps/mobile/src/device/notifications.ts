@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 /** A task has at most one reminder. `dueAt` is an ISO time. */
 export type Reminder = { taskId: string; title: string; body: string; dueAt: string };
 
-export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 /** Local notifications, which need no server and no connection. */
 export type Notifications = {

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useRef } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { contactFormSchema, toFormValues, type ContactFormValues } from '../lib/contactForm';
+import { isEqual } from '../lib/isEqual';
 import { useRecords } from './useRecords';
 import { useServices } from './useServices';
 
@@ -12,9 +13,7 @@ function editsTo(
   before: Record<string, unknown>,
   current: ContactFormValues,
 ): Partial<ContactFormValues> {
-  const edited = Object.entries(current).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
-  );
+  const edited = Object.entries(current).filter(([name, value]) => !isEqual(value, before[name]));
   return Object.fromEntries(edited);
 }
 
@@ -37,6 +36,7 @@ export function useContactForm(opened: ContactFields) {
     if (filledFrom.current === openedValues) return;
     const edits = editsTo(filledFrom.current, getValues());
     filledFrom.current = openedValues;
+    // Twice, so that the edits still count as changes and the new values do not.
     reset(openedValues);
     reset({ ...openedValues, ...edits }, { keepDefaultValues: true });
   }, [openedValues, getValues, reset]);

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useApi } from './useApi';
 import { useWorkspaceValue } from './useWorkspace';
 
-export type MediaSource = { uri: string; headers?: Record<string, string> };
+type MediaSource = { uri: string; headers?: Record<string, string> };
 
 /** Where to load a photo or recording from: the phone's own file until the server has its record. */
 export function useMediaSource(

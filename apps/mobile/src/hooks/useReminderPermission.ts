@@ -8,7 +8,6 @@ export function useReminderPermission() {
   const { data: permission, refetch } = useQuery({
     queryKey: ['reminderPermission'],
     queryFn: () => notifications.permission(),
-    networkMode: 'always',
   });
 
   useEffect(() => appState.onForeground(() => void refetch()), [appState, refetch]);

@@ -17,7 +17,7 @@ type ApiOptions = {
   onOutcome?: (error: ApiError | null) => void;
 };
 
-export type RequestOptions = {
+type RequestOptions = {
   json?: unknown;
   form?: FormData;
   headers?: HeaderValues;

@@ -1,10 +1,9 @@
+import { isEqual } from './isEqual';
+
 /** A field that was changed both here and on another phone, to different values. */
 export type Clash = { field: string; theirValue: unknown };
 
-// Both sides come out of the same schema, so equal values have their keys in the same order.
-const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
-
-const holds = (list: unknown[], item: unknown) => list.some((other) => isSame(other, item));
+const holds = (list: unknown[], item: unknown) => list.some((other) => isEqual(other, item));
 
 /** Both sides' additions and removals stand, so an item that both rewrote is there twice. */
 function combineLists(opened: unknown[], mine: unknown[], theirs: unknown[]): unknown[] {
@@ -28,9 +27,9 @@ export function combinePageEdits<Fields extends Record<string, unknown>>(
   const clashes: Clash[] = [];
   for (const [field, myValue] of Object.entries(mine)) {
     const [openedValue, theirValue] = [opened[field], theirs[field]];
-    if (isSame(myValue, openedValue) || isSame(myValue, theirValue)) continue;
+    if (isEqual(myValue, openedValue) || isEqual(myValue, theirValue)) continue;
     combined[field] = myValue;
-    if (isSame(theirValue, openedValue)) continue;
+    if (isEqual(theirValue, openedValue)) continue;
 
     clashes.push({ field, theirValue });
     if (Array.isArray(openedValue) && Array.isArray(myValue) && Array.isArray(theirValue)) {

@@ -5,7 +5,7 @@ import { customText } from './contactDetails';
 type Setup = { tags: readonly Tag[]; events: readonly TeamEvent[]; fields: readonly CustomField[] };
 
 /** `field` is named as in a merge's lost values. */
-export type ComparedField = { field: string; label: string; texts: string[] };
+type ComparedField = { field: string; label: string; texts: string[] };
 
 function textsByField(
   contact: Contact,

@@ -15,7 +15,7 @@ import {
 } from '@cardhaul/domain';
 import { z } from 'zod';
 
-export type FormSetting = {
+type FormSetting = {
   /** What the form opened with. A value left as it was is never read anew. */
   opened: ContactFields;
   region: string | undefined;

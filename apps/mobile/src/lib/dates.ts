@@ -7,7 +7,7 @@ import { parseISO } from 'date-fns/parseISO';
 const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** The phone's own calendar day, as records store it: "2027-03-09". */
-export const toDay = (date: Date) => formatISO(date, { representation: 'date' });
+export const toDay = (time: Date | string) => formatISO(time, { representation: 'date' });
 
 /** "9 Mar 2027", from a stored day or time. */
 export const formatDay = (iso: string) => format(parseISO(iso), 'd MMM yyyy');

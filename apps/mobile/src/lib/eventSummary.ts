@@ -15,7 +15,7 @@ export function summariseEvent(
 ) {
   const contacts = everyone.filter((contact) => contact.event_id === eventId);
   const companies = contacts.flatMap(({ company }) => (company ? foldText(company) : []));
-  const days = contacts.map((contact) => toDay(new Date(contact.created_at)));
+  const days = contacts.map((contact) => toDay(contact.created_at));
   const withTask = new Set(tasks.map((task) => task.contact_id));
   return {
     contactCount: contacts.length,

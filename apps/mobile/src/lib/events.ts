@@ -5,12 +5,12 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { formatDay } from './dates';
 
-export type EventTiming = 'running' | 'upcoming' | 'past';
+type EventTiming = 'running' | 'upcoming' | 'past';
 
 /** What someone set as this phone's current event, and on which day. A null id means no event. */
 export type EventChoice = { eventId: string | null; day: string };
 
-export function eventTiming({ start_date, end_date }: TeamEvent, today: string): EventTiming {
+function eventTiming({ start_date, end_date }: TeamEvent, today: string): EventTiming {
   if (start_date > today) return 'upcoming';
   return (end_date ?? start_date) < today ? 'past' : 'running';
 }

@@ -1,6 +1,7 @@
 import { contactLabel, type Contact, type Task } from '@cardhaul/domain';
 import type { Notifications, Reminder } from '../device/notifications';
 import type { Services } from '../device/services';
+import { isEqual } from './isEqual';
 import { byDueTime } from './taskLists';
 import { takeTurns } from './turns';
 
@@ -20,12 +21,6 @@ function remindersFor(tasks: Task[], everyone: readonly Contact[]): Reminder[] {
   });
 }
 
-const isSame = (first: Reminder, second: Reminder) =>
-  first.taskId === second.taskId &&
-  first.dueAt === second.dueAt &&
-  first.title === second.title &&
-  first.body === second.body;
-
 async function bringInLine({ notifications, now }: Device, { userId, tasks, contacts }: Work) {
   const scheduled = await notifications.scheduled();
   const time = now().toISOString();
@@ -38,12 +33,13 @@ async function bringInLine({ notifications, now }: Device, { userId, tasks, cont
     dueAt <= time && mine.some((task) => task.id === taskId && task.due_at === dueAt);
 
   for (const reminder of scheduled) {
-    const isWanted = isRunningLate(reminder) || wanted.some((other) => isSame(reminder, other));
+    const isWanted = isRunningLate(reminder) || wanted.some((other) => isEqual(reminder, other));
     if (!isWanted) await notifications.cancel(reminder.taskId);
   }
   if ((await notifications.permission()) !== 'granted') return;
   for (const reminder of wanted) {
-    if (!scheduled.some((other) => isSame(reminder, other))) await notifications.schedule(reminder);
+    if (!scheduled.some((other) => isEqual(reminder, other)))
+      await notifications.schedule(reminder);
   }
 }
 

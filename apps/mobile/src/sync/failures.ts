@@ -10,7 +10,7 @@ export const MOST_FAULTS = 5;
  * - `fault`: this request went wrong although the server is well.
  * - `refusal`: the server understood it and said no.
  */
-export type Failure = 'passing' | 'fault' | 'refusal';
+type Failure = 'passing' | 'fault' | 'refusal';
 
 const healthShape = z.object({ status: z.literal('ok') });
 

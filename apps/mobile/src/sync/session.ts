@@ -17,7 +17,7 @@ import {
 import type { SyncServices } from './syncServices';
 import { openWorkspace, type Workspace } from './workspace';
 
-export type SessionStatus = 'loading' | 'signedOut' | 'noTeam' | 'removed' | 'inTeam';
+type SessionStatus = 'loading' | 'signedOut' | 'noTeam' | 'removed' | 'inTeam';
 
 export type SessionState = {
   status: SessionStatus;

@@ -16,7 +16,7 @@ import { startTriggers } from './triggers';
 
 const LONG_OUTBOX = 100;
 
-export type SessionLink = {
+type SessionLink = {
   token: string;
   refreshAccount: () => Promise<void>;
   onError: (error: ApiError) => void;

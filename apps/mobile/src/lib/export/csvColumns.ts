@@ -8,7 +8,7 @@ import {
   type Tag,
   type TeamEvent,
 } from '@cardhaul/domain';
-import { formatISO } from 'date-fns/formatISO';
+import { toDay } from '../dates';
 
 export type Crm = 'hubspot' | 'salesforce';
 
@@ -64,7 +64,7 @@ export function csvColumns(records: TeamRecords): Column[] {
     },
     ownColumn('Tags', (contact) => list(contact.tag_ids.flatMap((id) => tags.get(id)?.name ?? []))),
     ownColumn('Event', (contact) => contact.event_id && events.get(contact.event_id)?.name),
-    ownColumn('Date Added', (contact) => dayOf(contact.created_at)),
+    ownColumn('Date Added', (contact) => toDay(contact.created_at)),
     ...records.fields.map((field) =>
       ownColumn(field.label, (contact) => customCell(contact, field)),
     ),
@@ -122,7 +122,7 @@ function notesByContact(notes: readonly Note[], members: Map<string, Member>) {
   const texts = new Map<string, string>();
   for (const note of [...notes].sort((a, b) => (a.created_at < b.created_at ? -1 : 1))) {
     const author = note.automatic ? 'Cardhaul' : memberName(members.get(note.author_id));
-    const line = `${dayOf(note.created_at)} ${author}: ${note.text ?? '(voice note)'}`;
+    const line = `${toDay(note.created_at)} ${author}: ${note.text ?? '(voice note)'}`;
     const earlier = texts.get(note.contact_id);
     texts.set(note.contact_id, earlier ? `${earlier}\n${line}` : line);
   }
@@ -130,6 +130,5 @@ function notesByContact(notes: readonly Note[], members: Map<string, Member>) {
 }
 
 const list = (values: string[]) => values.join('; ');
-const dayOf = (time: string) => formatISO(time, { representation: 'date' });
 const byId = <Item extends { id: string }>(items: readonly Item[]) =>
   new Map(items.map((item) => [item.id, item]));

@@ -6,7 +6,7 @@ import {
   type LostValue,
   type Phone,
 } from '@cardhaul/domain';
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { isEqual } from '../../lib/isEqual';
 import type { AnyRecord } from '../records/table';
 import type { Queued, Update, Values } from './outboxItem';
 
@@ -14,9 +14,6 @@ import type { Queued, Update, Values } from './outboxItem';
 type Sides<Value> = { base: Value; mine: Value; theirs: Value };
 type Single = string | null;
 type Entry = string | Phone;
-
-export const isEqual = (first: unknown, second: unknown) =>
-  replaceEqualDeep(first, second) === first;
 
 function keyOf(field: string, entry: Entry): string {
   if (typeof entry !== 'string') return phoneDigits(entry.number);

@@ -16,9 +16,9 @@ import {
   type editShape,
 } from '@cardhaul/domain';
 import type { z } from 'zod';
+import { isEqual } from '../../lib/isEqual';
 import type { Attachment } from '../keptFiles';
 import type { SyncServices } from '../syncServices';
-import { isEqual } from './conflicts';
 import type { Change, Insert, OutboxItem, Values, WritableName } from './outboxItem';
 
 const SCHEMAS = {

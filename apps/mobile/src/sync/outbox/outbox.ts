@@ -4,7 +4,7 @@ import type { Shelf } from '../teamStorage';
 import type { OutboxItem } from './outboxItem';
 
 /** `position` keeps the order across a restart; the phone's clock could not be trusted to. */
-export type OutboxEntry = { position: number; item: OutboxItem };
+type OutboxEntry = { position: number; item: OutboxItem };
 
 type Lists = { waiting: OutboxItem[]; notSaved: OutboxItem[] };
 

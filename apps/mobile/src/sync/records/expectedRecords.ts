@@ -81,7 +81,7 @@ function merged(loser: AnyRecord, survivor: AnyRecord | undefined, time: string)
 }
 
 /** The record that a change is to, and for a merge the one that it goes into. */
-export type Subjects = { record?: AnyRecord; survivor?: AnyRecord };
+type Subjects = { record?: AnyRecord; survivor?: AnyRecord };
 
 /** The records that a change leaves different. */
 export function expectedRecords(

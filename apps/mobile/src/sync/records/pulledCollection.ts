@@ -1,7 +1,8 @@
 import type { CollectionName, Page } from '@cardhaul/domain';
-import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Api } from '../../lib/api';
+import { isEqual } from '../../lib/isEqual';
 import { takeTurns } from '../../lib/turns';
 import { fetchAfresh } from '../queries';
 import type { RecordFiles, SavedRecords } from './recordFiles';
@@ -23,7 +24,7 @@ const NOTHING_HELD: Held = { ...EMPTY_TABLE, cursor: null, isComplete: false };
 /** A slow page may bring an older version than an acknowledgement already has. */
 function isNews(record: AnyRecord, known: AnyRecord | undefined): boolean {
   if (!known || record.version > known.version) return true;
-  return record.version === known.version && replaceEqualDeep(known, record) !== known;
+  return record.version === known.version && !isEqual(known, record);
 }
 
 function foldIn(held: Held, { items, cursor, isComplete }: Arrival): Held {

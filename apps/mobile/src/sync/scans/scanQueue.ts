@@ -1,4 +1,4 @@
-import { LIMITS, mediaUrl, noteFieldsSchema } from '@cardhaul/domain';
+import { mediaUrl, noteFieldsSchema } from '@cardhaul/domain';
 import type { Photo } from '../../device/photos';
 import type { KeptFiles } from '../keptFiles';
 import type { Submit } from '../outbox/writes';
@@ -14,9 +14,9 @@ import {
 import type { ScanRunner } from './scanRunner';
 import type { ScanStore } from './scanStore';
 
-export type Capture = { photo: Photo } & Partial<Pick<ScanJob, 'code' | 'event_id' | 'tag_ids'>>;
+type Capture = { photo: Photo } & Partial<Pick<ScanJob, 'code' | 'event_id' | 'tag_ids'>>;
 
-/** Typed words, or a recording in the cache. */
+/** Typed words, or a recording in the cache with its length in whole seconds. */
 export type NoteInput = { text: string } | { uri: string; seconds: number };
 
 type Parts = {
@@ -42,8 +42,8 @@ export function createScanQueue({ services, files, store, runner, submit }: Part
     const stamp = { id: services.createId(), created_at: services.now().toISOString() };
     if ('text' in input) return { ...stamp, kind: 'text', ...noteFieldsSchema.parse(input) };
     const recording = await files.keep(input.uri, 'm4a');
-    const duration_s = Math.min(Math.max(Math.round(input.seconds), 1), LIMITS.voiceNoteSeconds);
-    return { ...stamp, kind: 'voice', audio_url: mediaUrl(recording.id), duration_s, recording };
+    const audio_url = mediaUrl(recording.id);
+    return { ...stamp, kind: 'voice', audio_url, duration_s: input.seconds, recording };
   }
 
   // Safe to repeat after a kill: the items keep their ids, which the outbox and the server know.
@@ -147,5 +147,3 @@ export function createScanQueue({ services, files, store, runner, submit }: Part
     },
   };
 }
-
-export type ScanQueue = ReturnType<typeof createScanQueue>;
