@@ -9,6 +9,14 @@ export const PHONE_LABELS = ['mobile', 'work', 'home', 'fax', 'other'] as const;
 export type PhoneLabel = (typeof PHONE_LABELS)[number];
 export type Phone = { label: PhoneLabel; number: string };
 
+/** The nearest of our labels to someone else's, such as "Cell" or a vCard's "WORK,FAX". */
+export function toPhoneLabel(text: string): PhoneLabel {
+  if (/fax/i.test(text)) return 'fax';
+  if (/cell|mobile|iphone/i.test(text)) return 'mobile';
+  if (/work|main|office|direct/i.test(text)) return 'work';
+  return /home/i.test(text) ? 'home' : 'other';
+}
+
 function parsePhone(text: string, region?: string | null): PhoneNumber | undefined {
   const defaultCountry = region && isSupportedCountry(region) ? region : undefined;
   const plain = tidyLine(text.normalize('NFKC')).replace(/^tel:/i, '').replace(/^\(\+/, '+(');

@@ -1,4 +1,4 @@
-import type { PhoneLabel } from '../phones';
+import { toPhoneLabel } from '../phones';
 import {
   joinAddress,
   splitEscaped,
@@ -12,13 +12,6 @@ const textOf = (property?: VCardProperty) => unescapeText(property?.value ?? '')
 const partsOf = (property?: VCardProperty) =>
   splitEscaped(property?.value ?? '', ';').map(unescapeText);
 const isForWork = (property: VCardProperty) => property.parameters.includes('WORK');
-
-function phoneLabel({ parameters }: VCardProperty): PhoneLabel {
-  if (parameters.includes('FAX')) return 'fax';
-  if (/CELL|MOBILE|IPHONE/.test(parameters)) return 'mobile';
-  if (/WORK|MAIN/.test(parameters)) return 'work';
-  return parameters.includes('HOME') ? 'home' : 'other';
-}
 
 function personName(structured: string[], formatted: string, company: string) {
   const [family = '', given = '', middle = ''] = structured;
@@ -47,7 +40,7 @@ export function vcardDetails(text: string): CodeDetails {
     address: joinAddress(partsOf(first('ADR') ?? first('LABEL'))),
     emails: all('EMAIL').map(textOf),
     phones: all('TEL').map((phone) => ({
-      label: phoneLabel(phone),
+      label: toPhoneLabel(phone.parameters),
       number: textOf(phone).replace(/^tel:/i, ''),
     })),
     websites: all('URL').map(textOf),

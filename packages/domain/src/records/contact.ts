@@ -1,18 +1,21 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { unique, uniqueBy } from '../lists';
-import { PHONE_LABELS, formatPhone, phoneDigits } from '../phones';
+import { formatPhone, phoneDigits, toPhoneLabel } from '../phones';
 import { shortWebsite } from '../websites';
 import {
   blankAsNull,
+  blankOr,
   emailSchema,
   idSchema,
   lineSchema,
+  nullAsBlank,
   paragraphsSchema,
   phoneNumberSchema,
   timeSchema,
   websiteSchema,
 } from './inputs';
+import { mediaIdOf, mediaUrlSchema } from './media';
 import { editShape, type SyncedRecord } from './synced';
 
 export const CARD_SIDES = ['front', 'back'] as const;
@@ -39,36 +42,41 @@ const listOf = <Item extends z.ZodType>(
 
 const phoneSchema = z.object({
   label: z
-    .string()
-    .trim()
-    .toLowerCase()
-    .pipe(z.enum(PHONE_LABELS, 'A phone is mobile, work, home, fax or other.'))
-    .default('other'),
-  number: phoneNumberSchema,
+    .string("A phone's label is text.")
+    .nullish()
+    .transform((label) => toPhoneLabel(label ?? '')),
+  number: blankOr(phoneNumberSchema),
 });
+
+const withoutBlanks = (values: (string | null)[]) => values.filter((value) => value !== null);
 
 /** Always stored as text: a number as "1200.5", a date as "2027-03-09". */
 const customValueSchema = z.object({
   field_id: idSchema,
   value: z
-    .union([z.string(), z.number()])
-    .transform(String)
+    .union([z.string(), z.number(), z.null()], 'A custom value is text or a number.')
+    .transform((value) => String(value ?? ''))
     .pipe(lineSchema('A custom value', LIMITS.customValue)),
 });
 export type CustomValue = z.output<typeof customValueSchema>;
 
 /** The fields that a person edits. */
 export const contactFieldsSchema = z.object({
-  first_name: lineSchema('First name', LIMITS.personName),
-  last_name: lineSchema('Last name', LIMITS.personName),
+  first_name: nullAsBlank(lineSchema('First name', LIMITS.personName)),
+  last_name: nullAsBlank(lineSchema('Last name', LIMITS.personName)),
   job_title: blankAsNull(lineSchema('Job title', LIMITS.shortText)),
   company: blankAsNull(lineSchema('Company', LIMITS.shortText)),
-  emails: listOf(emailSchema, 'emails').overwrite(unique),
-  phones: listOf(phoneSchema, 'phones').transform((phones) =>
-    uniqueBy(phones, (phone) => phoneDigits(phone.number)),
+  emails: listOf(blankOr(emailSchema), 'emails').transform((emails) =>
+    unique(withoutBlanks(emails)),
   ),
-  websites: listOf(websiteSchema, 'websites').transform((websites) =>
-    uniqueBy(websites, shortWebsite),
+  phones: listOf(phoneSchema, 'phones').transform((phones) =>
+    uniqueBy(
+      phones.flatMap(({ label, number }) => (number ? { label, number } : [])),
+      (phone) => phoneDigits(phone.number),
+    ),
+  ),
+  websites: listOf(blankOr(websiteSchema), 'websites').transform((websites) =>
+    uniqueBy(withoutBlanks(websites), shortWebsite),
   ),
   address: blankAsNull(paragraphsSchema('Address', LIMITS.address)),
   event_id: idSchema.nullable(),
@@ -124,7 +132,22 @@ export function hasIdentity(fields: Partial<ContactFields>): boolean {
   return Boolean(first_name || last_name || company || emails?.length || phones?.length);
 }
 
-const distinctFromSchema = listOf(idSchema, 'look-alikes', LIMITS.lookAlikes);
+const distinctFromSchema = z.preprocess(
+  (ids: string[] | string | null) => (typeof ids === 'string' ? [ids] : (ids ?? [])),
+  listOf(idSchema, 'look-alikes', LIMITS.lookAlikes),
+);
+
+const sideSchema = z.enum(CARD_SIDES, 'A photo is of the front or the back.');
+
+const newPhotoSchema = z.union(
+  [
+    z
+      .object({ blob_url: mediaUrlSchema, side: sideSchema })
+      .transform(({ blob_url, side }) => ({ id: mediaIdOf(blob_url), side })),
+    z.object({ id: idSchema, side: sideSchema }),
+  ],
+  "A photo needs its side, front or back, and its upload's id or address.",
+);
 
 /** `POST /contacts`. Fields left out are empty; `created_at` is the time of capture. */
 export const newContactSchema = contactFieldsSchema
@@ -132,11 +155,7 @@ export const newContactSchema = contactFieldsSchema
   .extend({
     id: idSchema,
     source: z.enum(CONTACT_SOURCES, 'The source is card, badge or manual.').default('manual'),
-    images: listOf(
-      z.object({ id: idSchema, side: z.enum(CARD_SIDES) }),
-      'new photos',
-      CARD_SIDES.length,
-    ).default([]),
+    images: listOf(newPhotoSchema, 'new photos', CARD_SIDES.length).default([]),
     created_at: timeSchema.optional(),
     merge_into: idSchema.nullish(),
     distinct_from: distinctFromSchema.default([]),

@@ -9,7 +9,7 @@ export type CustomFieldType = (typeof CUSTOM_FIELD_TYPES)[number];
 
 const labelSchema = requiredLineSchema('The label', LIMITS.fieldLabel);
 const choicesSchema = z
-  .array(requiredLineSchema('A choice', LIMITS.fieldLabel))
+  .array(requiredLineSchema('A choice', LIMITS.fieldLabel), 'Send the choices as a list.')
   .max(LIMITS.choicesPerField, `A field can have up to ${LIMITS.choicesPerField} choices.`)
   .overwrite(unique)
   .nullable();

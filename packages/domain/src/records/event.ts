@@ -1,12 +1,19 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { blankAsNull, daySchema, idSchema, lineSchema, requiredLineSchema } from './inputs';
+import {
+  blankAsNull,
+  blankOr,
+  daySchema,
+  idSchema,
+  lineSchema,
+  requiredLineSchema,
+} from './inputs';
 import { editShape, type SyncedRecord } from './synced';
 
 const eventShape = {
   name: requiredLineSchema('The event name', LIMITS.eventName),
   start_date: daySchema,
-  end_date: daySchema.nullable(),
+  end_date: blankOr(daySchema),
   location: blankAsNull(lineSchema('The location', LIMITS.shortText)),
 };
 

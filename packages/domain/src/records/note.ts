@@ -25,13 +25,14 @@ const newNoteShape = { id: idSchema, contact_id: idSchema, created_at: timeSchem
 export const newNoteSchema = z.discriminatedUnion(
   'kind',
   [
-    noteFieldsSchema.extend({ ...newNoteShape, kind: z.literal('text') }),
+    noteFieldsSchema.extend({ ...newNoteShape, kind: z.literal('text').default('text') }),
     z.object({
       ...newNoteShape,
       kind: z.literal('voice'),
       audio_url: mediaUrlSchema,
       duration_s: z
-        .int('A voice note needs its length in whole seconds.')
+        .number('A voice note needs its length in seconds.')
+        .overwrite(Math.round)
         .min(1, 'A voice note lasts at least a second.')
         .max(LIMITS.voiceNoteSeconds, 'A voice note can be up to 3 minutes.'),
     }),

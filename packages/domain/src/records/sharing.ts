@@ -4,11 +4,14 @@ import { foldText, tidyLine } from '../text';
 import { fullName, type ContactFields } from './contact';
 import {
   blankAsNull,
+  blankOr,
   emailSchema,
   lineSchema,
+  nullAsBlank,
   paragraphsSchema,
   phoneNumberSchema,
   requiredLineSchema,
+  tidiedText,
   versionSchema,
   websiteSchema,
 } from './inputs';
@@ -24,21 +27,15 @@ export type SharedPage = {
   link: string;
 };
 
-const slugLength = `A link name has ${LIMITS.slug.min} to ${LIMITS.slug.max} characters.`;
-
 /** Takes a slug as people type it: "Jörg Müller" becomes "jorg-muller". */
 export const toSlug = (text: string) => foldText(tidyLine(text)).replace(/[ _]/g, '-');
 
-const slugSchema = z
-  .string('Enter a link name.')
-  .overwrite(toSlug)
-  .min(LIMITS.slug.min, { error: slugLength, abort: true })
-  .max(LIMITS.slug.max, { error: slugLength, abort: true })
+const slugSchema = tidiedText('A link name', LIMITS.slug.max, toSlug)
+  .min(LIMITS.slug.min, {
+    error: `A link name has ${LIMITS.slug.min} to ${LIMITS.slug.max} characters.`,
+    abort: true,
+  })
   .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Use the letters a to z and digits, with hyphens between.');
-
-/** A value that may be left blank, and is checked by `schema` when it is not. */
-const blankOr = (label: string, schema: z.ZodString) =>
-  blankAsNull(z.string(`${label} is not text.`).overwrite(tidyLine)).pipe(schema.nullable());
 
 const pageShape = { slug: slugSchema, published: z.boolean('Published is true or false.') };
 
@@ -47,9 +44,9 @@ export const cardFieldsSchema = z.object({
   name: requiredLineSchema('Your name', LIMITS.personName),
   title: blankAsNull(lineSchema('Job title', LIMITS.shortText)),
   company: blankAsNull(lineSchema('Company', LIMITS.shortText)),
-  phone: blankOr('Phone number', phoneNumberSchema),
-  email: blankOr('Email', emailSchema),
-  website: blankOr('Website', websiteSchema),
+  phone: blankOr(phoneNumberSchema),
+  email: blankOr(emailSchema),
+  website: blankOr(websiteSchema),
   photo_url: mediaUrlSchema.nullable(),
 });
 export type CardFields = z.output<typeof cardFieldsSchema>;
@@ -71,7 +68,7 @@ export const SECTION_HEADINGS: Record<SectionType, string> = {
 const sectionSchema = z.object({
   type: z.enum(SECTION_TYPES, 'An item is a product, a service or part of the portfolio.'),
   title: requiredLineSchema('The title', LIMITS.shortText),
-  text: paragraphsSchema('The text', LIMITS.boothText).default(''),
+  text: nullAsBlank(paragraphsSchema('The text', LIMITS.boothText)).default(''),
   image_url: mediaUrlSchema.nullable().default(null),
 });
 export type BoothSection = z.output<typeof sectionSchema>;
@@ -90,7 +87,7 @@ export const TOO_MANY_BROCHURES = `A booth page can have up to ${LIMITS.brochure
 export const boothFieldsSchema = z.object({
   ...pageShape,
   company_name: requiredLineSchema('The company name', LIMITS.shortText),
-  description: paragraphsSchema('The description', LIMITS.boothText),
+  description: nullAsBlank(paragraphsSchema('The description', LIMITS.boothText)),
   logo_url: mediaUrlSchema.nullable(),
   sections: z
     .array(sectionSchema, 'Send the items as a list.')

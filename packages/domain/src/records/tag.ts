@@ -26,8 +26,13 @@ export const TAG_COLOURS = {
 } as const;
 
 const categorySchema = z.enum(TAG_CATEGORIES, 'Choose one of the tag categories.');
+
+const colourNamed = (text: string) =>
+  Object.entries(TAG_COLOURS).find(([name]) => name.toLowerCase() === text.toLowerCase())?.[1];
+
 const colourSchema = z
   .string('Choose a colour.')
+  .overwrite((colour) => colourNamed(colour) ?? colour)
   .regex(/^#([0-9a-f]{3}){1,2}$/i, 'Give the colour like #14968A.');
 
 export const tagFieldsSchema = z.object({

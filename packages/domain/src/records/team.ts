@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import type { Role } from '../roles';
-import { tidyLine } from '../text';
-import { idSchema, lineSchema } from './inputs';
+import { idSchema, lineSchema, typedCodeSchema } from './inputs';
 import { editShape, type SyncedRecord } from './synced';
 
 export type Team = {
@@ -36,13 +35,10 @@ export const teamFieldsSchema = z.object({
 });
 
 export const joinTeamSchema = z.object({
-  invite_code: z
-    .string('Enter the invite code.')
-    .overwrite((code) => tidyLine(code.normalize('NFKC')).replace(/[ -]/g, '').toUpperCase())
-    .regex(
-      new RegExp(`^[A-Z0-9]{${LIMITS.inviteCodeLength}}$`),
-      `An invite code has ${LIMITS.inviteCodeLength} letters and digits.`,
-    ),
+  invite_code: typedCodeSchema('The invite code').regex(
+    new RegExp(`^[A-Z0-9]{${LIMITS.inviteCodeLength}}$`),
+    `An invite code has ${LIMITS.inviteCodeLength} letters and digits.`,
+  ),
 });
 
 export const transferTeamSchema = z.object({ user_id: idSchema });
@@ -54,7 +50,7 @@ export const memberEditSchema = z
       ['admin', 'member', 'viewer'],
       'The role is admin, member or viewer. To change the owner, transfer the team.',
     ),
-    status: z.literal('invited', 'A removed member can only be invited again.'),
+    status: z.enum(['invited', 'active', 'removed'], 'A member is invited, active or removed.'),
   })
   .partial()
   .extend(editShape);
