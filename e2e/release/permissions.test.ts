@@ -50,4 +50,8 @@ describe('a release build', () => {
   it('refuses an API address that is not HTTPS', () => {
     assert.throws(() => runExpo(['config'], 'http://api.cardhaul.example'), /EXPO_PUBLIC_API_URL/);
   });
+
+  it('refuses to bundle with no API address', () => {
+    assert.throws(() => runExpo(['export'], ''), /EXPO_PUBLIC_API_URL/);
+  });
 });
