@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xl,
   },
-  words: { width: '100%', maxWidth: 320, gap: spacing.sm },
+  words: { width: '100%', maxWidth: 280, gap: spacing.sm },
   actions: { width: '100%', maxWidth: 260, gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useAfterSheet } from '../hooks/useAfterSheet';
+import type { SheetAction } from './ActionSheet';
 import { Sheet, type SheetProps } from './Sheet';
 import { SheetRow, type SheetRowContent } from './SheetRow';
 
@@ -9,6 +10,8 @@ type Props<Value> = SheetProps & {
   options: readonly Option<Value>[];
   value: NoInfer<Value> | undefined;
   onChange: (value: Value) => void;
+  /** A last row that is no choice, such as "Add event". */
+  action?: SheetAction;
 };
 
 /** Offers one choice among a few. Closes itself, then reports it. */
@@ -16,6 +19,7 @@ export function OptionSheet<Value extends string | null>({
   options,
   value,
   onChange,
+  action,
   ...sheet
 }: Props<Value>) {
   const { closeThen, onClosed } = useAfterSheet(sheet.onClose);
@@ -31,6 +35,7 @@ export function OptionSheet<Value extends string | null>({
             onPress={() => closeThen(() => onChange(offered))}
           />
         ))}
+        {action && <SheetRow {...action} onPress={() => closeThen(action.onPress)} />}
       </View>
     </Sheet>
   );

@@ -13,9 +13,17 @@ const KEYBOARDS = {
   phone: { keyboardType: 'phone-pad' },
 } satisfies Record<string, TextInputProps>;
 
+const WRAPPING = {
+  multiline: true,
+  returnKeyType: 'done',
+  submitBehavior: 'blurAndSubmit',
+} as const;
+
 export type TextFieldProps = FieldProps &
   TextInputProps & {
     kind?: keyof typeof KEYBOARDS;
+    /** One line of text that takes more rows when it is long, so that all of it can be read. */
+    wraps?: boolean;
     /** Sits inside the box, before the text. */
     leading?: ReactNode;
     /** Sits inside the box, after the text; usually an `IconButton`. */
@@ -23,18 +31,18 @@ export type TextFieldProps = FieldProps &
     ref?: Ref<TextInput>;
   };
 
-export function TextField(props: TextFieldProps) {
-  const {
-    label,
-    hideLabel,
-    error,
-    warning,
-    hint,
-    kind = 'text',
-    leading,
-    accessory,
-    ...input
-  } = props;
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  warning,
+  hint,
+  kind = 'text',
+  wraps,
+  leading,
+  accessory,
+  ...input
+}: TextFieldProps) {
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
   return (
@@ -48,10 +56,13 @@ export function TextField(props: TextFieldProps) {
           placeholderTextColor={theme.colours.placeholder}
           cursorColor={theme.colours.accent}
           {...KEYBOARDS[kind]}
+          {...(wraps && WRAPPING)}
           {...input}
           style={[
             styles.input,
+            wraps && styles.wrapping,
             input.multiline && styles.multiline,
+            Boolean(accessory) && styles.besideAccessory,
             { color: theme.colours.text },
             input.style,
           ]}
@@ -72,5 +83,7 @@ export function TextField(props: TextFieldProps) {
 
 const styles = StyleSheet.create({
   input: { ...inputText, alignSelf: 'stretch', padding: spacing.md },
+  wrapping: { alignSelf: 'center', paddingVertical: 14 },
+  besideAccessory: { paddingRight: 0 },
   multiline: { minHeight: 92, maxHeight: 220, textAlignVertical: 'top' },
 });

@@ -1,4 +1,5 @@
 import type { Contact } from '@cardhaul/domain';
+import { sortFields } from '../lib/customFields';
 import { toDay } from '../lib/dates';
 import { exportContacts, type ExportFormat } from '../lib/export/exportContacts';
 import { useAction } from './useAction';
@@ -15,7 +16,7 @@ export function useContactExport(contacts: Contact[]) {
       tags: records.list('tags'),
       events: records.list('events'),
       members: records.list('members'),
-      fields: records.list('fields'),
+      fields: sortFields(records.list('fields')),
     };
     const name = `Cardhaul contacts ${toDay(now())}`;
     return sharing.shareFile({ name, ...exportContacts(contacts, team, format) });

@@ -57,7 +57,7 @@ export function usePageEditor<Typed extends { slug: string }, Fields extends Typ
       const slug = 'slug' as FieldPath<Typed>;
       return form.setError(slug, { message: errorMessage(error) }, { shouldFocus: true });
     }
-    toast('Saved');
+    toast(name === 'card' ? 'Card saved' : 'Booth saved');
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();
   }

@@ -7,7 +7,14 @@ import { useSyncStatus } from './useSyncStatus';
 export function useScanPhoto(scan: ScanJob, side: CardSide, { thumbnail = false } = {}) {
   const { isOffline } = useSyncStatus();
   const ownUrl = mediaUrl((scan.photos[side] ?? scan.photos.front).id);
-  const upright = scan.extraction?.images.find((image) => image.side === side);
-  const url = upright && !isOffline ? upright.blob_url : ownUrl;
-  return { url, source: useMediaSource(url, { thumbnail }), placeholder: useMediaSource(ownUrl) };
+  const upright = isOffline
+    ? undefined
+    : scan.extraction?.images.find((image) => image.side === side);
+  const url = upright?.blob_url ?? ownUrl;
+  return {
+    url,
+    upright,
+    source: useMediaSource(url, { thumbnail }),
+    placeholder: useMediaSource(ownUrl),
+  };
 }

@@ -2,6 +2,7 @@ import {
   NEEDS_CHOICES,
   newCustomFieldSchema,
   tidyLine,
+  type CustomField,
   type CustomFieldType,
 } from '@cardhaul/domain';
 import { z } from 'zod';
@@ -12,6 +13,9 @@ export const FIELD_TYPES = {
   date: { label: 'Date', icon: 'calendar-outline', detail: 'A day, such as when they decide' },
   choice: { label: 'Choice', icon: 'list-outline', detail: 'One from a list that you write' },
 } as const satisfies Record<CustomFieldType, object>;
+
+export const sortFields = (fields: readonly CustomField[]) =>
+  [...fields].sort((a, b) => a.label.localeCompare(b.label));
 
 const { label, type, choices } = newCustomFieldSchema.shape;
 

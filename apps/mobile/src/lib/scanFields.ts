@@ -11,6 +11,7 @@ import {
   type ReadFields,
 } from '@cardhaul/domain';
 import type { ScanJob } from '../sync/scans/scanJob';
+import type { ContactFormValues } from './contactForm';
 
 type Evidence = Pick<ScanJob, 'extraction' | 'code' | 'region'>;
 
@@ -46,6 +47,27 @@ export const countDoubts = (read: ReadFields) =>
 export function showsDoubtfulValue(read: ReadFields, name: ReadFieldName, shown: string): boolean {
   const doubtful = [read[name] ?? []].flat().filter(isDoubtful);
   return doubtful.some(({ value }) => shown === (name === 'phones' ? formatPhone(value) : value));
+}
+
+/** In the order of the form. */
+const FIELD_NOUNS = [
+  ['first_name', 'first name'],
+  ['last_name', 'last name'],
+  ['job_title', 'job title'],
+  ['company', 'company'],
+  ['emails', 'email'],
+  ['phones', 'phone'],
+  ['websites', 'website'],
+  ['address', 'address'],
+] as const;
+
+/** Names each field of the form that is still amber. */
+export function doubtsLeft(read: ReadFields, values: ContactFormValues): string[] {
+  return FIELD_NOUNS.flatMap(([name, noun]) => {
+    const held = values[name] ?? '';
+    const shown = Array.isArray(held) ? held.map(({ value }) => value) : [held];
+    return shown.filter((text) => showsDoubtfulValue(read, name, text)).map(() => noun);
+  });
 }
 
 /** The card's lines, likeliest for this field first, then in the order they are printed. */

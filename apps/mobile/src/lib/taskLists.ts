@@ -24,9 +24,11 @@ export function tasksByView(
   now: Date,
 ): Record<TaskView, Task[]> {
   const all = inWorkingOrder(tasks);
+  const isMine = (task: Task) => task.assignee_id === userId;
+  const overdue = all.filter((task) => isOverdue(task, now));
   return {
     all,
-    mine: all.filter((task) => task.assignee_id === userId),
-    overdue: all.filter((task) => isOverdue(task, now)),
+    mine: all.filter(isMine),
+    overdue: [...overdue.filter(isMine), ...overdue.filter((task) => !isMine(task))],
   };
 }

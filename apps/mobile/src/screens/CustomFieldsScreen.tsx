@@ -4,7 +4,7 @@ import { RowGroup } from '../components/RowGroup';
 import { SetupList } from '../components/setup/SetupList';
 import { useMembership } from '../hooks/useMembership';
 import { useRecords } from '../hooks/useRecords';
-import { FIELD_TYPES } from '../lib/customFields';
+import { FIELD_TYPES, sortFields } from '../lib/customFields';
 import type { ScreenProps } from '../navigation/routes';
 
 const describeField = ({ type, choices }: CustomField) =>
@@ -12,7 +12,7 @@ const describeField = ({ type, choices }: CustomField) =>
 
 export function CustomFieldsScreen({ navigation }: ScreenProps<'CustomFields'>) {
   const { role } = useMembership();
-  const fields = [...useRecords('fields')].sort((a, b) => a.label.localeCompare(b.label));
+  const fields = sortFields(useRecords('fields'));
   const edit = (fieldId?: string) => navigation.navigate('EditCustomField', { fieldId });
   return (
     <SetupList

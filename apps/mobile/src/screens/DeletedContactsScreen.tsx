@@ -1,8 +1,8 @@
-import { RESTORE_DAYS, canManage, contactLabel } from '@cardhaul/domain';
+import { canManage, contactLabel, RESTORE_DAYS } from '@cardhaul/domain';
 import { CleanUpList } from '../components/cleanUp/CleanUpList';
 import { DeletedCard } from '../components/cleanUp/DeletedCard';
-import { ManagersOnly } from '../components/cleanUp/ManagersOnly';
 import { EmptyState } from '../components/EmptyState';
+import { ManagersOnly } from '../components/ManagersOnly';
 import { useAction } from '../hooks/useAction';
 import { useDeletedContacts, type DeletedContact } from '../hooks/useDeletedContacts';
 import { useMembership } from '../hooks/useMembership';
@@ -21,7 +21,7 @@ export function DeletedContactsScreen() {
     toast(`${contactLabel(contact)} restored`);
   });
 
-  if (!canManage(role)) return <ManagersOnly title={TITLE} />;
+  if (!canManage(role)) return <ManagersOnly title={TITLE} task="restore a contact" />;
   return (
     <CleanUpList
       title={TITLE}

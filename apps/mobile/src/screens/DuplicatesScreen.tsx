@@ -1,8 +1,8 @@
 import { canManage } from '@cardhaul/domain';
 import { CleanUpList } from '../components/cleanUp/CleanUpList';
-import { ManagersOnly } from '../components/cleanUp/ManagersOnly';
 import { PairCard } from '../components/cleanUp/PairCard';
 import { EmptyState } from '../components/EmptyState';
+import { ManagersOnly } from '../components/ManagersOnly';
 import { useLikelyDuplicates } from '../hooks/useLikelyDuplicates';
 import { useMembership } from '../hooks/useMembership';
 import { plural } from '../lib/plural';
@@ -13,7 +13,7 @@ const TITLE = 'Likely duplicates';
 export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>) {
   const { role } = useMembership();
   const pairs = useLikelyDuplicates();
-  if (!canManage(role)) return <ManagersOnly title={TITLE} />;
+  if (!canManage(role)) return <ManagersOnly title={TITLE} task="merge contacts" />;
 
   const compare = (firstId: string, secondId: string) =>
     navigation.navigate('MergeContacts', { firstId, secondId });

@@ -1,4 +1,4 @@
-import { boothFieldsSchema, type BoothPage } from '@cardhaul/domain';
+import { boothFieldsSchema, canManage, type BoothPage } from '@cardhaul/domain';
 import { FormTextField } from '../components/FormTextField';
 import { BrochuresEditor } from '../components/share/BrochuresEditor';
 import { ImageField } from '../components/share/ImageField';
@@ -17,7 +17,13 @@ function BoothForm({ booth }: { booth: BoothPage }) {
   const editor = usePageEditor('booth', booth, boothFieldsSchema);
   const { form, uploads } = editor;
   return (
-    <PageForm title="Edit booth" page={booth} editor={editor}>
+    <PageForm
+      title="Edit booth"
+      saveLabel="Save booth"
+      allows={canManage}
+      page={booth}
+      editor={editor}
+    >
       <ImageField
         control={form.control}
         name="logo_url"

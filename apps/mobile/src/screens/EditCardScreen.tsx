@@ -1,4 +1,10 @@
-import { cardFieldsSchema, formatPhone, normalisePhone, type DigitalCard } from '@cardhaul/domain';
+import {
+  canWrite,
+  cardFieldsSchema,
+  formatPhone,
+  normalisePhone,
+  type DigitalCard,
+} from '@cardhaul/domain';
 import { useMemo } from 'react';
 import { FormTextField } from '../components/FormTextField';
 import { SectionTitle } from '../components/SectionTitle';
@@ -27,7 +33,13 @@ function CardForm({ card }: { card: DigitalCard }) {
   const editor = usePageEditor('card', card, schema);
   const { control } = editor.form;
   return (
-    <PageForm title="Edit my card" page={card} editor={editor}>
+    <PageForm
+      title="Edit my card"
+      saveLabel="Save card"
+      allows={canWrite}
+      page={card}
+      editor={editor}
+    >
       <ImageField
         control={control}
         name="photo_url"

@@ -1,21 +1,19 @@
-import { CUSTOM_FIELD_TYPES, canManage } from '@cardhaul/domain';
+import { canManage, CUSTOM_FIELD_TYPES } from '@cardhaul/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { FormTextField } from '../components/FormTextField';
 import { OptionField } from '../components/OptionField';
 import { SetupForm } from '../components/setup/SetupForm';
-import { useMembership } from '../hooks/useMembership';
 import { useRecord } from '../hooks/useRecord';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { FIELD_TYPES, customFieldFormSchema } from '../lib/customFields';
+import { customFieldFormSchema, FIELD_TYPES } from '../lib/customFields';
 import type { ScreenProps } from '../navigation/routes';
 
 const TYPES = CUSTOM_FIELD_TYPES.map((value) => ({ value, ...FIELD_TYPES[value] }));
 
 export function EditCustomFieldScreen({ route }: ScreenProps<'EditCustomField'>) {
   const { fieldId } = route.params;
-  const { role } = useMembership();
   const { create, update } = useWorkspace();
   const [opened] = useState(useRecord('fields', fieldId));
 
@@ -31,7 +29,7 @@ export function EditCustomFieldScreen({ route }: ScreenProps<'EditCustomField'>)
     <SetupForm
       collection="fields"
       id={fieldId}
-      mayChange={canManage(role)}
+      allows={canManage}
       form={form}
       onSave={(values) => (opened ? update('fields', opened, values) : create('fields', values))}
     >

@@ -5,7 +5,6 @@ import { useController, useForm } from 'react-hook-form';
 import { DateField } from '../components/DateField';
 import { FormTextField } from '../components/FormTextField';
 import { SetupForm } from '../components/setup/SetupForm';
-import { useMembership } from '../hooks/useMembership';
 import { useRecord } from '../hooks/useRecord';
 import { useServices } from '../hooks/useServices';
 import { useWorkspace } from '../hooks/useWorkspace';
@@ -14,7 +13,6 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function EditEventScreen({ route }: ScreenProps<'EditEvent'>) {
   const { eventId } = route.params;
-  const { role } = useMembership();
   const { now } = useServices();
   const { create, update } = useWorkspace();
   const [opened] = useState(useRecord('events', eventId));
@@ -32,7 +30,7 @@ export function EditEventScreen({ route }: ScreenProps<'EditEvent'>) {
     <SetupForm
       collection="events"
       id={eventId}
-      mayChange={canManage(role)}
+      allows={canManage}
       form={form}
       onSave={(values) => (opened ? update('events', opened, values) : create('events', values))}
     >

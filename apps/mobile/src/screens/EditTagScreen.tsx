@@ -1,4 +1,4 @@
-import { LIMITS, TAG_CATEGORIES, canManage, canWrite, tagFieldsSchema } from '@cardhaul/domain';
+import { canManage, canWrite, LIMITS, TAG_CATEGORIES, tagFieldsSchema } from '@cardhaul/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -6,7 +6,6 @@ import { FormTextField } from '../components/FormTextField';
 import { OptionField } from '../components/OptionField';
 import { ColourField } from '../components/setup/ColourField';
 import { SetupForm } from '../components/setup/SetupForm';
-import { useMembership } from '../hooks/useMembership';
 import { useRecord } from '../hooks/useRecord';
 import { useRecords } from '../hooks/useRecords';
 import { useWorkspace } from '../hooks/useWorkspace';
@@ -17,7 +16,6 @@ const CATEGORIES = TAG_CATEGORIES.map((value) => ({ value, label: CATEGORY_NAMES
 
 export function EditTagScreen({ route }: ScreenProps<'EditTag'>) {
   const { tagId } = route.params;
-  const { role } = useMembership();
   const { create, update } = useWorkspace();
   const tag = useRecord('tags', tagId);
   const [opened] = useState(tag);
@@ -40,7 +38,7 @@ export function EditTagScreen({ route }: ScreenProps<'EditTag'>) {
     <SetupForm
       collection="tags"
       id={tagId}
-      mayChange={tagId ? canManage(role) : canWrite(role)}
+      allows={tagId ? canManage : canWrite}
       form={form}
       onSave={(values) => (opened ? update('tags', opened, values) : create('tags', values))}
     >

@@ -39,7 +39,8 @@ export function EventSummaryScreen({ navigation, route }: ScreenProps<'EventSumm
       <ScrollScreen title={TITLE}>
         <EmptyState
           icon="trash-outline"
-          title="This event has been deleted"
+          tone="neutral"
+          title="This event was deleted"
           message="Its contacts are still in the directory."
         />
       </ScrollScreen>

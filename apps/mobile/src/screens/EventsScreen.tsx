@@ -45,7 +45,7 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
       {canWrite(role) && (
         <EventField
           label="Current event"
-          hint="This phone's scans are filed under it."
+          hint="New contacts on this phone are filed under it."
           value={current.event?.id ?? null}
           onChange={choose.run}
         />

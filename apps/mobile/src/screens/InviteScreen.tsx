@@ -1,6 +1,6 @@
 import { isUsedUp, type Plan } from '@cardhaul/domain';
 import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
+import { ManagersOnly } from '../components/ManagersOnly';
 import { Notice } from '../components/Notice';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { CodePass } from '../components/share/CodePass';
@@ -33,17 +33,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
     if (await dialogs.confirm(RENEW_QUESTION)) await renewInviteCode();
   });
 
-  if (!team.invite_code) {
-    return (
-      <ScrollScreen title={TITLE}>
-        <EmptyState
-          icon="lock-closed-outline"
-          title="Ask an owner or admin"
-          message="Only they can invite people."
-        />
-      </ScrollScreen>
-    );
-  }
+  if (!team.invite_code) return <ManagersOnly title={TITLE} task="invite people" />;
 
   const link = `${apiUrl}/join/${team.invite_code}`;
   return (
@@ -53,7 +43,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
           tone="accent"
           title="Your team is full"
           message={`The Free plan has room for ${plan.members.limit} people.`}
-          action={{ label: 'See your plan', onPress: () => navigation.navigate('Plan') }}
+          action={{ label: 'See plan', onPress: () => navigation.navigate('Plan') }}
         />
       )}
       <CodePass

@@ -1,7 +1,7 @@
 import { canManage, type Member } from '@cardhaul/domain';
 import { useState } from 'react';
+import { AfterFirstLoad } from '../components/AfterFirstLoad';
 import { Button } from '../components/Button';
-import { Loading } from '../components/Loading';
 import { RowGroup } from '../components/RowGroup';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { OfflineBanner } from '../components/sync/OfflineBanner';
@@ -62,15 +62,16 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
       refresh={refresh}
       footer={canManage(role) && inviteButton}
     >
-      {members.length === 0 && <Loading label="Loading members" />}
-      <RowGroup
-        title={plural(current.length, 'person', 'people')}
-        footnote={
-          canManage(role) ? undefined : 'Owners and admins invite people and set their roles.'
-        }
-      >
-        {current.map(renderMember)}
-      </RowGroup>
+      <AfterFirstLoad subject="members">
+        <RowGroup
+          title={plural(current.length, 'person', 'people')}
+          footnote={
+            canManage(role) ? undefined : 'Owners and admins invite people and set their roles.'
+          }
+        >
+          {current.map(renderMember)}
+        </RowGroup>
+      </AfterFirstLoad>
       {canManage(role) && (
         <RowGroup
           title="Former members"

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Comparison } from '../components/cleanUp/Comparison';
 import { KeepChoice } from '../components/cleanUp/KeepChoice';
-import { ManagersOnly } from '../components/cleanUp/ManagersOnly';
 import { EmptyState } from '../components/EmptyState';
+import { ManagersOnly } from '../components/ManagersOnly';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { Text } from '../components/Text';
 import { useMembership } from '../hooks/useMembership';
@@ -23,7 +23,7 @@ export function MergeContactsScreen({ navigation, route }: ScreenProps<'MergeCon
   const [keepsFirst, setKeepsFirst] = useState(true);
   const { merge, keepBoth } = useMergeActions(() => navigation.goBack());
 
-  if (!canManage(role)) return <ManagersOnly title={TITLE} />;
+  if (!canManage(role)) return <ManagersOnly title={TITLE} task="merge contacts" />;
   if (!first || !second || first.id === second.id) {
     return (
       <ScrollScreen title={TITLE}>

@@ -1,5 +1,7 @@
+import { canWrite } from '@cardhaul/domain';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { RoleGate } from '../components/RoleGate';
 import { PileList } from '../components/scan/PileList';
 import { Screen } from '../components/Screen';
 import { ScrollScreen } from '../components/ScrollScreen';
@@ -41,7 +43,7 @@ export function PileScreen({ navigation }: ScreenProps<'Pile'>) {
   }
 
   const footer = (ready.length > 0 || firstToLookAt) && (
-    <>
+    <RoleGate allows={canWrite}>
       {ready.length > 0 && (
         <Button
           label={`Save all that look right (${ready.length})`}
@@ -56,7 +58,7 @@ export function PileScreen({ navigation }: ScreenProps<'Pile'>) {
           onPress={() => open(firstToLookAt)}
         />
       )}
-    </>
+    </RoleGate>
   );
   return (
     <Screen title={TITLE} banner={<OfflineBanner />} footer={footer}>

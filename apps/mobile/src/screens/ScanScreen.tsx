@@ -12,6 +12,7 @@ export function ScanScreen(tab: TabProps<'Scan'>) {
     <ScrollScreen title="Scan">
       <EmptyState
         icon="lock-closed-outline"
+        tone="neutral"
         title="Read-only access"
         message="You can search and read the team's contacts. To scan cards, ask an admin to make you a member."
       />

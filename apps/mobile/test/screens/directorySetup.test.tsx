@@ -28,7 +28,7 @@ describe('tags', () => {
     await press('Category');
     await press('Territory');
     await press('Purple');
-    await press('Save');
+    await press('Save tag');
 
     await expectServerToHold('tags', [{ name: 'North', category: 'territory', colour: '#8B5CF6' }]);
   });
@@ -40,7 +40,7 @@ describe('tags', () => {
 
     await press(/^Press/);
     await type('Name', 'hot  LEAD');
-    await press('Save');
+    await press('Save tag');
 
     expect(await screen.findByText('There is already a tag with this name.')).toBeOnTheScreen();
   });
@@ -88,7 +88,7 @@ describe('events', () => {
     await type('Location', 'Lyon');
     await pickDate(phone, 'First day', new Date(2040, 2, 9));
     await pickDate(phone, 'Last day', new Date(2040, 2, 11));
-    await press('Save');
+    await press('Save event');
 
     await expectServerToHold('events', [
       { name: 'Expo', location: 'Lyon', start_date: '2040-03-09', end_date: '2040-03-11' },
@@ -128,7 +128,7 @@ describe('a custom field of choices', () => {
     await press('Type');
     await press('Choice');
     await type('Choices', ' Small\r\n\r\nLarge \r\nSmall\r\n');
-    await press('Save');
+    await press('Save custom field');
 
     await expectServerToHold('fields', [{ label: 'Size', choices: ['Small', 'Large'] }]);
   });
@@ -139,7 +139,7 @@ describe('a custom field of choices', () => {
 
     await press(/^Size/);
     await type('Choices', ' ');
-    await press('Save');
+    await press('Save custom field');
 
     expect(await screen.findByText('Add at least one choice.')).toBeOnTheScreen();
   });

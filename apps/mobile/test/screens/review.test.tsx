@@ -13,7 +13,7 @@ import {
 } from '../support/scanning';
 import { createTeam } from '../support/team';
 
-const AMBER = 'Check this against the card';
+const AMBER = 'Check this';
 const SWITCHBOARD = '+442079460000';
 const ANN = {
   first_name: 'Ann',
@@ -41,6 +41,15 @@ async function editAnn(fields = {}) {
   return phone;
 }
 
+async function enterByHand() {
+  await openApp(member);
+  await press('Add contact');
+  await press(/Enter manually/);
+}
+
+const addEventToday = () =>
+  owner.create('events', { name: 'Tool Expo', start_date: toDay(new Date()) });
+
 const expectSaved = (fields) =>
   waitFor(async () => expect(await owner.list('contacts')).toMatchObject([fields]));
 
@@ -61,6 +70,11 @@ describe('Review', () => {
     expect(screen.queryByText(AMBER)).not.toBeOnTheScreen();
   });
 
+  test('names the fields to check above the form', async () => {
+    await review(cardOf('Ann Lee', doubtfulCompany));
+    expect(await screen.findByText('1 field to check: company')).toBeOnTheScreen();
+  });
+
   test('fills a field from a line of the card, likeliest first', async () => {
     const lines = [
       { text: 'Since 1921', likelihood: {} },
@@ -74,10 +88,7 @@ describe('Review', () => {
   });
 
   test("preselects today's event", async () => {
-    const event = await owner.create('events', {
-      name: 'Tool Expo',
-      start_date: toDay(new Date()),
-    });
+    const event = await addEventToday();
     await review(cardOf('Ann Lee'));
     await press('Save contact');
     await expectSaved({ event_id: event.id });
@@ -195,11 +206,24 @@ describe('the contact form', () => {
   });
 
   test('needs one of name, company, email or phone', async () => {
-    await openApp(member);
-    await press('Add contact');
-    await press(/Enter manually/);
+    await enterByHand();
     await press('Save contact');
     expect(await screen.findByText('Add a name, company, email or phone.')).toBeOnTheScreen();
+  });
+
+  test("files a contact entered by hand under today's event", async () => {
+    const event = await addEventToday();
+    await enterByHand();
+    await type('Company', 'Acme');
+    await press('Save contact');
+    await expectSaved({ event_id: event.id });
+  });
+
+  test('gives up its Save button when the person becomes a viewer', async () => {
+    await editAnn();
+    await owner.patch(`/members/${member.id}`, { version: 1, role: 'viewer' });
+    await screen.findByText('Read-only access');
+    expect(screen.queryByText('Save changes')).not.toBeOnTheScreen();
   });
 
   test('takes a custom number as people type it', async () => {

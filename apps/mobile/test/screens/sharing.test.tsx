@@ -5,6 +5,7 @@ import { answerDialog, openTab, press, toggle, type } from '../support/gestures'
 import { createTeam } from '../support/team';
 import { photographCode, scanAsVisitor } from '../support/visitor';
 
+const SAVE = /^Save (card|booth)$/;
 const MEGABYTE = 1024 * 1024;
 
 const pdfOfSize = (bytes) => Buffer.from('%PDF-1.4\n'.padEnd(bytes));
@@ -39,7 +40,7 @@ async function addBrochure(phone, name, bytes) {
 }
 
 async function save() {
-  await press('Save');
+  await press(SAVE);
   await screen.findByText('What visitors see');
 }
 
@@ -123,7 +124,7 @@ describe('my card', () => {
     await openMyCard(member);
     await press('Edit');
     await type('Link name', (await owner.get('/card')).slug);
-    await press('Save');
+    await press(SAVE);
     expect(await screen.findByText('That link name is taken. Try another.')).toBeOnTheScreen();
   });
 });
@@ -173,7 +174,7 @@ describe('the booth', () => {
     const release = phone.documents.holdUploads();
     await addBrochure(phone, 'Prices.pdf', pdfOfSize(1000));
     await screen.findByText('Uploading… 50%');
-    await press('Save');
+    await press(SAVE);
     release();
     expect(await screen.findByText('PDF · 1 KB')).toBeOnTheScreen();
   });
@@ -184,7 +185,7 @@ describe('the booth', () => {
     phone.goOffline();
     await type('Description', 'Anvils since 1949.');
     await addBrochure(phone, 'Prices.pdf', pdfOfSize(1000));
-    await press('Save');
+    await press(SAVE);
     await answerDialog(phone, 'OK');
     phone.goOnline();
     await save();
@@ -229,7 +230,7 @@ describe('the booth', () => {
       const phone = await openBoothEditor(owner);
       await type('Description', 'Rockets');
       await editElsewhere(admin, '/booth', { description: 'Anvils' });
-      await press('Save');
+      await press(SAVE);
       await answerDialog(phone, 'OK');
       await screen.findByText('“Anvils”');
       return owner;

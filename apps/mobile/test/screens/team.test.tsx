@@ -155,7 +155,7 @@ describe('team settings', () => {
     phone.goOffline();
     await press('Add tag');
     await type('Name', 'Hot lead');
-    await press('Save');
+    await press('Save tag');
     await screen.findByText('Hot lead');
     await press('Back');
 

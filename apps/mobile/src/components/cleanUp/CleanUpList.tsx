@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
-import { Loading } from '../Loading';
+import { AfterFirstLoad } from '../AfterFirstLoad';
 import { Screen } from '../Screen';
 import { ScrollScreen } from '../ScrollScreen';
 import { OfflineBanner } from '../sync/OfflineBanner';
@@ -15,14 +14,13 @@ type Props<Item> = FlashListProps<Item> & { title: string; introduction: string;
 
 /** The frame of the lists of likely duplicates and of deleted contacts, which can both be long. */
 export function CleanUpList<Item>({ title, introduction, empty, ...list }: Props<Item>) {
-  const { hasPulled } = useSyncStatus();
   const refresh = useRefresh();
   const paddingBottom = useBottomInset() + spacing.lg;
 
   if (!list.data?.length) {
     return (
       <ScrollScreen title={title} banner={<OfflineBanner />} refresh={refresh}>
-        {hasPulled ? empty : <Loading label="Loading contacts" />}
+        <AfterFirstLoad subject="contacts">{empty}</AfterFirstLoad>
       </ScrollScreen>
     );
   }

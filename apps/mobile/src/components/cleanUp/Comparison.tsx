@@ -2,6 +2,7 @@ import { mergeContactFields, type Contact } from '@cardhaul/domain';
 import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../hooks/useRecords';
 import { compareContacts } from '../../lib/comparison';
+import { sortFields } from '../../lib/customFields';
 import { spacing } from '../../theme';
 import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
@@ -13,7 +14,7 @@ export function Comparison({ first, second, keepsFirst }: Props) {
   const setup = {
     tags: useRecords('tags'),
     events: useRecords('events'),
-    fields: useRecords('fields'),
+    fields: sortFields(useRecords('fields')),
   };
   const { lostValues } = keepsFirst
     ? mergeContactFields(first, second)

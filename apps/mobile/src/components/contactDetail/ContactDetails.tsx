@@ -1,8 +1,10 @@
 import { memberName, type Contact, type ContactSource } from '@cardhaul/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useNow } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecords } from '../../hooks/useRecords';
 import { cardDetails, customDetails } from '../../lib/contactDetails';
+import { sortFields } from '../../lib/customFields';
 import { formatMoment } from '../../lib/dates';
 import { describeEvent } from '../../lib/events';
 import type { IconName } from '../Icon';
@@ -19,8 +21,9 @@ const ORIGINS: Record<ContactSource, { icon: IconName; verb: string }> = {
 };
 
 export function ContactDetails({ contact }: Props) {
+  const navigation = useNavigation();
   const now = useNow();
-  const fields = useRecords('fields');
+  const fields = sortFields(useRecords('fields'));
   const event = useRecord('events', contact.event_id);
   const owner = useRecord('members', contact.owner_id);
   const origin = ORIGINS[contact.source];
@@ -37,7 +40,14 @@ export function ContactDetails({ contact }: Props) {
         ))}
       </RowGroup>
       <RowGroup title="How you met">
-        {event && <Row icon="calendar-outline" label={event.name} detail={describeEvent(event)} />}
+        {event && (
+          <Row
+            icon="calendar-outline"
+            label={event.name}
+            detail={describeEvent(event)}
+            onPress={() => navigation.navigate('EventSummary', { eventId: event.id })}
+          />
+        )}
         <Row
           icon={origin.icon}
           label={`${origin.verb} by ${memberName(owner)}`}

@@ -41,9 +41,20 @@ export function CardTextField({ control, reading, name, row, accessory, ...input
     sheet.close();
   }
 
+  const linesButton = (
+    <IconButton
+      icon="list-outline"
+      size={20}
+      label={`${input.label}: choose from the card`}
+      onPress={sheet.open}
+    />
+  );
+
   return (
     <>
+      {' '}
       <TextField
+        wraps={name !== 'phones'}
         {...input}
         ref={ref}
         value={text}
@@ -51,22 +62,17 @@ export function CardTextField({ control, reading, name, row, accessory, ...input
         onBlur={onBlur}
         error={fieldState.error?.message}
         warning={
-          reading && showsDoubtfulValue(reading.fields, name, text)
-            ? 'Check this against the card'
-            : undefined
+          reading && showsDoubtfulValue(reading.fields, name, text) ? 'Check this' : undefined
         }
         accessory={
-          <>
-            {lines.length > 0 && (
-              <IconButton
-                icon="list-outline"
-                size={20}
-                label={`${input.label}: choose from the card`}
-                onPress={sheet.open}
-              />
-            )}
-            {accessory}
-          </>
+          lines.length > 0 ? (
+            <>
+              {linesButton}
+              {accessory}
+            </>
+          ) : (
+            accessory
+          )
         }
       />
       {lines.length > 0 && (

@@ -1,29 +1,30 @@
 import { useController } from 'react-hook-form';
-import type { ContactControl } from '../../hooks/useContactForm';
+import type { ContactForm } from '../../hooks/useContactForm';
 import { useRecords } from '../../hooks/useRecords';
+import { sortFields } from '../../lib/customFields';
 import { EventField } from '../pickers/EventField';
 import { CardTextField, type CardReading } from './CardTextField';
 import { CustomValueField } from './CustomValueField';
 import { ListFields } from './ListFields';
+import { NameFields } from './NameFields';
 
-type Props = { control: ContactControl; reading?: CardReading };
+type Props = { form: ContactForm; reading?: CardReading };
 
 /** Every field of a contact but its tags, which a scan takes even before it is read. */
-export function ContactFormFields(form: Props) {
-  const customFields = useRecords('fields');
-  const event = useController({ control: form.control, name: 'event_id' }).field;
+export function ContactFormFields({ form, reading }: Props) {
+  const { control } = form;
+  const customFields = sortFields(useRecords('fields'));
+  const event = useController({ control, name: 'event_id' }).field;
+  const field = { control, reading, kind: 'name' } as const;
   return (
     <>
-      <CardTextField {...form} name="first_name" label="First name" kind="name" />
-      <CardTextField {...form} name="last_name" label="Last name" kind="name" />
-      <CardTextField {...form} name="job_title" label="Job title" kind="name" />
-      <CardTextField {...form} name="company" label="Company" kind="name" />
-      <ListFields {...form} name="emails" />
-      <ListFields {...form} name="phones" />
-      <ListFields {...form} name="websites" />
-      <CardTextField {...form} name="address" label="Address" kind="name" multiline />
+      <NameFields form={form} reading={reading} />
+      <CardTextField {...field} name="job_title" label="Job title" />
+      <CardTextField {...field} name="company" label="Company" />
+      <ListFields control={control} reading={reading} />
+      <CardTextField {...field} name="address" label="Address" />
       {customFields.map((definition) => (
-        <CustomValueField key={definition.id} control={form.control} definition={definition} />
+        <CustomValueField key={definition.id} control={control} definition={definition} />
       ))}
       <EventField value={event.value} onChange={event.onChange} />
     </>

@@ -3,12 +3,12 @@ import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { ContactControl } from '../../hooks/useContactForm';
 import { spacing } from '../../theme';
-import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+import { Pill } from '../Pill';
 import { CardTextField, type CardReading, type ListName } from './CardTextField';
 import { PhoneLabelButton } from './PhoneLabelButton';
 
-type Props = { control: ContactControl; name: ListName; reading?: CardReading };
+type Props = { control: ContactControl; reading?: CardReading };
 
 const LISTS = {
   emails: { kind: 'email', label: 'Email', blank: { value: '' } },
@@ -16,50 +16,75 @@ const LISTS = {
   websites: { kind: 'website', label: 'Website', blank: { value: '' } },
 } as const;
 
-/** A contact's emails, phones or websites: a field each, and the way to add one more. */
-export function ListFields({ control, name, reading }: Props) {
-  const { fields, append, remove } = useFieldArray({ control, name });
-  const { kind, label, blank } = LISTS[name];
-  const labelOf = (row: number) => (row === 0 ? label : `${label} ${row + 1}`);
+function useList(control: ContactControl, name: ListName) {
+  return { name, ...LISTS[name], ...useFieldArray({ control, name }) };
+}
+
+/** A contact's emails, phones and websites: a field each, then the ways to add one more. */
+export function ListFields({ control, reading }: Props) {
+  const lists = [
+    useList(control, 'emails'),
+    useList(control, 'phones'),
+    useList(control, 'websites'),
+  ];
+  const withRoom = lists.filter(({ fields }) => fields.length < LIMITS.valuesPerList);
   return (
-    <View style={styles.list}>
-      {fields.map(({ id }, row) => (
-        <View key={id}>
-          {kind === 'phone' && <PhoneLabelButton control={control} row={row} />}
-          <CardTextField
+    <>
+      {lists.map(({ name, fields, remove }) =>
+        fields.map(({ id }, row) => (
+          <ListField
+            key={id}
             control={control}
             reading={reading}
             name={name}
             row={row}
-            kind={kind}
-            label={labelOf(row)}
-            hideLabel={kind === 'phone' || row > 0}
-            accessory={
-              <IconButton
-                icon="remove-circle-outline"
-                size={20}
-                colour="mutedText"
-                label={`Remove ${labelOf(row).toLowerCase()}`}
-                onPress={() => remove(row)}
-              />
-            }
+            onRemove={() => remove(row)}
           />
-        </View>
-      ))}
-      {fields.length < LIMITS.valuesPerList && (
-        <Button
-          variant="plain"
-          icon="add"
-          label={`Add ${kind}`}
-          onPress={() => append(blank)}
-          style={styles.add}
-        />
+        )),
       )}
+      <View style={styles.adders}>
+        {withRoom.map(({ kind, label, blank, append }) => (
+          <Pill
+            key={kind}
+            icon="add"
+            label={label}
+            spokenLabel={`Add ${kind}`}
+            onPress={() => append(blank)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+type RowProps = Props & { name: ListName; row: number; onRemove: () => void };
+
+function ListField({ onRemove, ...field }: RowProps) {
+  const { control, name, row } = field;
+  const { kind, label: noun } = LISTS[name];
+  const label = row === 0 ? noun : `${noun} ${row + 1}`;
+  return (
+    <View>
+      {kind === 'phone' && <PhoneLabelButton control={control} row={row} />}
+      <CardTextField
+        {...field}
+        kind={kind}
+        label={label}
+        hideLabel={kind === 'phone'}
+        accessory={
+          <IconButton
+            icon="remove-circle-outline"
+            size={20}
+            colour="mutedText"
+            label={`Remove ${label.toLowerCase()}`}
+            onPress={onRemove}
+          />
+        }
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
-  add: { alignSelf: 'flex-start', paddingLeft: 0, marginVertical: -spacing.sm },
+  adders: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -spacing.xs },
 });

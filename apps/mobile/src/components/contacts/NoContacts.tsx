@@ -1,8 +1,8 @@
-import { canWrite } from '@cardhaul/domain';
+import { canManage, canWrite } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ContactListState } from '../../hooks/useContactList';
 import { useMembership } from '../../hooks/useMembership';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { AfterFirstLoad } from '../AfterFirstLoad';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Loading } from '../Loading';
@@ -11,18 +11,12 @@ type Props = { list: ContactListState };
 
 /** Why the list is empty, and what to do about it. */
 export function NoContacts({ list }: Props) {
-  const { hasPulled, isOffline } = useSyncStatus();
   if (list.total > 0)
     return list.isIndexing ? <Loading label="Searching…" /> : <NoMatches list={list} />;
-  if (hasPulled) return <NoneYet />;
-  if (!isOffline) return <Loading label="Loading your team's contacts…" />;
   return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      tone="neutral"
-      title="Waiting for a connection"
-      message="Your team's contacts load as soon as you're online. After that they stay on this phone."
-    />
+    <AfterFirstLoad subject="contacts">
+      <NoneYet />
+    </AfterFirstLoad>
   );
 }
 
@@ -62,10 +56,17 @@ function NoneYet() {
       message="Every card that anyone in the team scans lands here."
     >
       <Button
-        icon="scan"
+        icon="scan-outline"
         label="Scan a card"
         onPress={() => navigation.navigate('Tabs', { screen: 'Scan' })}
       />
+      {canManage(role) && (
+        <Button
+          variant="plain"
+          label="Invite your team"
+          onPress={() => navigation.navigate('Invite')}
+        />
+      )}
     </EmptyState>
   );
 }

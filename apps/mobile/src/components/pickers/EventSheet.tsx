@@ -1,7 +1,11 @@
+import { canManage } from '@cardhaul/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMembership } from '../../hooks/useMembership';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { toDay } from '../../lib/dates';
 import { describeEvent, groupEvents } from '../../lib/events';
+import type { SheetAction } from '../ActionSheet';
 import { OptionSheet, type Option } from '../OptionSheet';
 import type { SheetProps } from '../Sheet';
 
@@ -12,6 +16,8 @@ type Props = SheetProps & {
 };
 
 export function EventSheet(props: Props) {
+  const navigation = useNavigation();
+  const mayAdd = canManage(useMembership().role);
   const events = useRecords('events');
   const { running, upcoming, past } = groupEvents(events, toDay(useServices().now()));
   const options: Option<string | null>[] = [
@@ -23,8 +29,15 @@ export function EventSheet(props: Props) {
     {
       value: null,
       label: 'No event',
-      detail: events.length === 0 ? 'Owners and admins add events on the Team tab.' : undefined,
+      detail: events.length === 0 && !mayAdd ? 'An owner or admin can add one.' : undefined,
     },
   ];
-  return <OptionSheet title="Event" {...props} options={options} />;
+  const add: SheetAction = {
+    icon: 'add',
+    label: 'New event',
+    onPress: () => navigation.navigate('EditEvent', {}),
+  };
+  return (
+    <OptionSheet title="Event" {...props} options={options} action={mayAdd ? add : undefined} />
+  );
 }

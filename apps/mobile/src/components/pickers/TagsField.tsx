@@ -11,18 +11,17 @@ import { TagsSheet } from './TagsSheet';
 type Props = {
   value: string[];
   onChange: (tagIds: string[]) => void;
-  label?: string;
   error?: string;
 };
 
-export function TagsField({ value, onChange, label = 'Tags', error }: Props) {
+export function TagsField({ value, onChange, error }: Props) {
   const sheet = useSheet();
   const ids = useLiveTagIds(value);
   const chosen = sortTags(useRecords('tags').filter((tag) => ids.includes(tag.id)));
   return (
     <>
       <PickerField
-        label={label}
+        label="Tags"
         error={error}
         icon="pricetags-outline"
         placeholder="Add tags"

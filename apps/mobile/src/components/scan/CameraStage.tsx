@@ -5,20 +5,22 @@ import type { Shutter, ViewfinderProps } from '../../device/camera';
 import type { Capture } from '../../hooks/useCapture';
 import { useCodeInView } from '../../hooks/useCodeInView';
 import { useServices } from '../../hooks/useServices';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useStyles } from '../../hooks/useTheme';
 import { sizes, spacing, type Theme } from '../../theme';
 import { Pill } from '../Pill';
 import { CaptureFiling } from './CaptureFiling';
 import { CaptureModes } from './CaptureModes';
 import { CardOutline } from './CardOutline';
-import { LastScanActions } from './LastScanActions';
+import { ScanPills } from './ScanPills';
 import { ShutterBar } from './ShutterBar';
 
 type Props = Pick<ViewfinderProps, 'facing' | 'flash' | 'onFail'> & { capture: Capture };
 
-function hintFor({ awaitsBack, mode }: Capture, code: string | null): string {
+function hintFor({ awaitsBack, mode }: Capture, code: string | null, isOffline: boolean): string {
   if (awaitsBack) return 'Now turn the card over';
   if (code) return 'QR code found. Take the photo.';
+  if (isOffline) return 'Offline. Cards are kept, and read later.';
   return mode === 'batch' ? 'Each photo goes on the pile' : 'Fit the card or badge in the frame';
 }
 
@@ -26,6 +28,7 @@ export function CameraStage({ capture, ...viewfinder }: Props) {
   const styles = useStyles(stylesFor);
   const navigation = useNavigation();
   const { camera } = useServices();
+  const { isOffline } = useSyncStatus();
   const shutter = useRef<Shutter>(null);
   const [ready, setReady] = useState(false);
   const { code, see, forget } = useCodeInView();
@@ -47,16 +50,17 @@ export function CameraStage({ capture, ...viewfinder }: Props) {
         />
       </View>
       <CaptureFiling capture={capture} />
-      <CardOutline hint={hintFor(capture, code)} highlighted={code !== null} />
+      <CardOutline hint={hintFor(capture, code, isOffline)} highlighted={code !== null} />
       <View style={styles.choices}>
         {capture.awaitsBack ? (
           <Pill label="Skip the back" onPress={capture.skipBack} />
         ) : (
           <>
             {lastScan && (
-              <LastScanActions
+              <ScanPills
                 key={lastScan.id}
                 scan={lastScan}
+                card="the last card"
                 onAddBack={() => capture.askForBack(lastScan.id)}
               />
             )}

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
 import type { Capture } from '../../hooks/useCapture';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 import { useSheet } from '../../hooks/useSheet';
 import { plural } from '../../lib/plural';
 import { spacing } from '../../theme';
-import { EventSheet } from '../pickers/EventSheet';
+import { CurrentEventSheet } from '../pickers/CurrentEventSheet';
 import { TagsSheet } from '../pickers/TagsSheet';
 import { Pill } from '../Pill';
 
@@ -13,10 +12,9 @@ type Props = { capture: Capture };
 
 /** The event, and in a batch the tags, that the next scans are filed under. */
 export function CaptureFiling({ capture: { mode, batchTagIds, setBatchTagIds } }: Props) {
-  const { event, choose } = useCurrentEvent();
+  const { event } = useCurrentEvent();
   const eventSheet = useSheet();
   const tagsSheet = useSheet();
-  const chooseEvent = useAction("Couldn't set the event", choose);
   return (
     <View style={styles.pills}>
       <View style={styles.event}>
@@ -35,12 +33,7 @@ export function CaptureFiling({ capture: { mode, batchTagIds, setBatchTagIds } }
           onPress={tagsSheet.open}
         />
       )}
-      <EventSheet
-        title="File new scans under"
-        {...eventSheet.props}
-        value={event?.id ?? null}
-        onChange={chooseEvent.run}
-      />
+      <CurrentEventSheet {...eventSheet.props} />
       <TagsSheet
         title="Tag the whole batch"
         {...tagsSheet.props}

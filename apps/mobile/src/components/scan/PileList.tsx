@@ -42,7 +42,7 @@ export function PileList({ entries, onOpen }: Props) {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={
-        <View style={styles.heading}>
+        <View style={styles.progress}>
           <Text variant="strong">{progress}</Text>
           <ProgressBar value={done / entries.length} label="Cards processed" />
         </View>
@@ -64,5 +64,6 @@ export function PileList({ entries, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  progress: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xs },
+  heading: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
 });

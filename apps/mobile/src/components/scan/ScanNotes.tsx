@@ -1,17 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { useSheet } from '../../hooks/useSheet';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { ScanJob } from '../../sync/scans/scanJob';
 import { spacing } from '../../theme';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { Field } from '../Field';
 import { IconButton } from '../IconButton';
 import { VoicePlayer } from '../notes/VoicePlayer';
 import { Text } from '../Text';
-import { ScanNoteSheet } from './ScanNoteSheet';
 
 type Props = { scan: ScanJob };
 
@@ -19,7 +16,6 @@ type Props = { scan: ScanJob };
 export function ScanNotes({ scan }: Props) {
   const { dialogs } = useServices();
   const { scans } = useWorkspace();
-  const sheet = useSheet();
   const remove = useAction("Couldn't delete the note", async (noteId: string) => {
     const confirmed = await dialogs.confirm({
       title: 'Delete this note?',
@@ -29,6 +25,7 @@ export function ScanNotes({ scan }: Props) {
     if (confirmed) await scans.removeNote(scan.id, noteId);
   });
 
+  if (scan.notes.length === 0) return null;
   return (
     <Field label="Notes">
       {scan.notes.map((note) => (
@@ -49,8 +46,6 @@ export function ScanNotes({ scan }: Props) {
           />
         </Card>
       ))}
-      <Button variant="secondary" icon="create-outline" label="Add a note" onPress={sheet.open} />
-      <ScanNoteSheet scanId={scan.id} {...sheet.props} />
     </Field>
   );
 }

@@ -4,41 +4,43 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useScanPhoto } from '../../hooks/useScanPhoto';
 import { useStyles } from '../../hooks/useTheme';
-import type { ScanJob } from '../../sync/scans/scanJob';
+import { sidesOf, type ScanJob } from '../../sync/scans/scanJob';
 import { radius, spacing, type Theme } from '../../theme';
-import { Pill } from '../Pill';
 import { Touchable } from '../Touchable';
 
-type Props = { scan: ScanJob; onAddBack: () => void };
+type Props = { scan: ScanJob };
 
-export function ScanPhotos({ scan, onAddBack }: Props) {
+// Width over height. A photo that is narrower than the first holds a standing card or a badge.
+const STANDING = 1.25;
+const LYING = 1.5;
+
+export function ScanPhotos({ scan }: Props) {
   const styles = useStyles(stylesFor);
   return (
     <View style={styles.sides}>
-      <Side scan={scan} side="front" />
-      {scan.photos.back ? (
-        <Side scan={scan} side="back" />
-      ) : (
-        <View style={styles.addBack}>
-          <Pill icon="camera-outline" label="Add back" onPress={onAddBack} />
-        </View>
-      )}
+      {sidesOf(scan).map(({ side }) => (
+        <Side key={side} scan={scan} side={side} />
+      ))}
     </View>
   );
 }
 
-function Side({ scan, side }: { scan: ScanJob; side: CardSide }) {
+/** Until it is read, a photo shows its middle, where the camera's outline was. */
+function Side({ scan, side }: Props & { side: CardSide }) {
   const styles = useStyles(stylesFor);
   const navigation = useNavigation();
-  const { url, source, placeholder } = useScanPhoto(scan, side);
+  const { url, upright, source, placeholder } = useScanPhoto(scan, side);
+  const shape = upright ? upright.width / upright.height : LYING;
+  const isStanding = shape < STANDING;
   return (
     <Touchable
       aria-label={`Enlarge the ${side} of the card`}
       onPress={() => navigation.navigate('CardPhoto', { url })}
-      style={styles.side}
+      style={[styles.side, { aspectRatio: isStanding ? STANDING : Math.max(shape, LYING) }]}
     >
       <Image
         source={source}
+        contentFit={isStanding ? 'contain' : 'cover'}
         placeholder={placeholder}
         placeholderContentFit="cover"
         style={StyleSheet.absoluteFill}
@@ -49,13 +51,11 @@ function Side({ scan, side }: { scan: ScanJob; side: CardSide }) {
 
 const stylesFor = ({ colours }: Theme) =>
   StyleSheet.create({
-    sides: { flexDirection: 'row', gap: spacing.sm },
-    addBack: { position: 'absolute', right: spacing.sm, bottom: spacing.xs },
+    sides: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     side: {
       flex: 1,
-      aspectRatio: 1.6,
       overflow: 'hidden',
-      borderRadius: radius.lg,
+      borderRadius: radius.md,
       borderWidth: StyleSheet.hairlineWidth,
       borderColor: colours.border,
       backgroundColor: colours.mutedSurface,

@@ -1,15 +1,21 @@
+import { canWrite } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useScanReview, type ReviewExits } from '../../hooks/useScanReview';
 import type { ScanJob } from '../../sync/scans/scanJob';
+import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { ContactFormFields } from '../contactForm/ContactFormFields';
 import { MatchCards } from '../contactForm/MatchCards';
 import { SaveButtons } from '../contactForm/SaveButtons';
 import { FormScreen } from '../FormScreen';
 import { TagsField } from '../pickers/TagsField';
+import { RoleGate } from '../RoleGate';
+import { FieldsToCheck } from './FieldsToCheck';
 import { ScanNotes } from './ScanNotes';
 import { ScanPhotos } from './ScanPhotos';
+import { ScanPills } from './ScanPills';
 import { ScanProgress } from './ScanProgress';
 
 type Props = ReviewExits & { scan: ScanJob; saveLabel: string; onAddBack: () => void };
@@ -36,18 +42,24 @@ export function ScanReview({ scan, saveLabel, onAddBack, ...exits }: Props) {
       title="Review"
       actions={[{ label: 'Discard scan', icon: 'trash-outline', onPress: discard.run }]}
       footer={
-        showsForm ? (
-          <SaveButtons form={form} label={saveLabel} busy={save.pending} onSave={save.run} />
-        ) : (
-          unreadFooter
-        )
+        <RoleGate allows={canWrite}>
+          {showsForm ? (
+            <SaveButtons form={form} label={saveLabel} busy={save.pending} onSave={save.run} />
+          ) : (
+            unreadFooter
+          )}
+        </RoleGate>
       }
     >
-      <ScanPhotos scan={scan} onAddBack={onAddBack} />
+      <View style={styles.card}>
+        <ScanPhotos scan={scan} />
+        <ScanPills scan={scan} card="this card" onAddBack={onAddBack} />
+      </View>
       {showsForm ? (
         <>
           <MatchCards form={form} onSave={save.run} />
-          <ContactFormFields control={form.control} reading={reading} />
+          {reading && <FieldsToCheck control={form.control} read={reading.fields} />}
+          <ContactFormFields form={form} reading={reading} />
         </>
       ) : (
         <ScanProgress scan={scan} />
@@ -57,3 +69,7 @@ export function ScanReview({ scan, saveLabel, onAddBack, ...exits }: Props) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, marginBottom: -spacing.sm },
+});

@@ -2,11 +2,10 @@ import { canManage } from '@cardhaul/domain';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../hooks/useMembership';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { AfterFirstLoad } from '../AfterFirstLoad';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import type { IconName } from '../Icon';
-import { Loading } from '../Loading';
 import { Notice } from '../Notice';
 import { ScrollScreen } from '../ScrollScreen';
 import { OfflineBanner } from '../sync/OfflineBanner';
@@ -27,7 +26,6 @@ type Props = {
 /** The frame of the lists of tags, events and custom fields. */
 export function SetupList({ title, noun, icon, purpose, isEmpty, mayAdd, onAdd, children }: Props) {
   const { role } = useMembership();
-  const { hasPulled } = useSyncStatus();
   const refresh = useRefresh();
   const add = { label: `Add ${noun}`, icon: 'add', onPress: onAdd } as const;
   return (
@@ -37,12 +35,14 @@ export function SetupList({ title, noun, icon, purpose, isEmpty, mayAdd, onAdd, 
       banner={<OfflineBanner />}
       refresh={refresh}
     >
-      {!isEmpty && children}
-      {isEmpty && !hasPulled && <Loading label={`Loading ${noun}s`} />}
-      {isEmpty && hasPulled && (
-        <EmptyState icon={icon} title={`No ${noun}s yet`} message={purpose}>
-          {mayAdd && <Button {...add} />}
-        </EmptyState>
+      {isEmpty ? (
+        <AfterFirstLoad subject={`${noun}s`}>
+          <EmptyState icon={icon} title={`No ${noun}s yet`} message={purpose}>
+            {mayAdd && <Button {...add} />}
+          </EmptyState>
+        </AfterFirstLoad>
+      ) : (
+        children
       )}
       {!canManage(role) && (
         <Notice icon="lock-closed" message={`Only owners and admins can change ${noun}s.`} />

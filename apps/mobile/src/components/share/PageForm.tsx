@@ -1,4 +1,4 @@
-import type { SharedPage } from '@cardhaul/domain';
+import type { Role, SharedPage } from '@cardhaul/domain';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +8,14 @@ import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { FormScreen } from '../FormScreen';
 import { Notice } from '../Notice';
+import { RoleGate } from '../RoleGate';
 import { ClashNotice } from './ClashNotice';
 import { PublishingFields } from './PublishingFields';
 
 type Props<Typed extends { slug: string }, Fields extends Typed> = {
   title: string;
+  saveLabel: string;
+  allows: (role: Role) => boolean;
   page: SharedPage;
   editor: ReturnType<typeof usePageEditor<Typed, Fields>>;
   children: ReactNode;
@@ -21,6 +24,8 @@ type Props<Typed extends { slug: string }, Fields extends Typed> = {
 /** What the card and booth editors have around their own fields. */
 export function PageForm<Typed extends { slug: string }, Fields extends Typed>({
   title,
+  saveLabel,
+  allows,
   page,
   editor: { form, save, clashes, takeTheirs },
   children,
@@ -30,7 +35,11 @@ export function PageForm<Typed extends { slug: string }, Fields extends Typed>({
     <FormProvider {...form}>
       <FormScreen
         title={title}
-        footer={<Button label="Save" busy={save.pending} onPress={save.run} />}
+        footer={
+          <RoleGate allows={allows}>
+            <Button label={saveLabel} busy={save.pending} onPress={save.run} />
+          </RoleGate>
+        }
       >
         {isOffline && (
           <Notice

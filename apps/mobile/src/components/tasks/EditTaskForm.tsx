@@ -1,5 +1,6 @@
-import type { Task } from '@cardhaul/domain';
+import { canWrite, type Task } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useMembership } from '../../hooks/useMembership';
 import { useRecord } from '../../hooks/useRecord';
 import { useEditTaskForm } from '../../hooks/useTaskForm';
 import { Button } from '../Button';
@@ -7,6 +8,7 @@ import { Card } from '../Card';
 import { ContactRow } from '../contacts/ContactRow';
 import { FormScreen } from '../FormScreen';
 import { Icon } from '../Icon';
+import { RoleGate } from '../RoleGate';
 import { TaskFields } from './TaskFields';
 
 type Props = { task: Task };
@@ -15,12 +17,19 @@ export function EditTaskForm({ task }: Props) {
   const navigation = useNavigation();
   const { control, save, toggle, remove } = useEditTaskForm(task);
   const contact = useRecord('contacts', task.contact_id);
+  const mayEdit = canWrite(useMembership().role);
   const isDone = task.status === 'done';
   return (
     <FormScreen
       title="Task"
-      actions={[{ icon: 'trash-outline', label: 'Delete task', onPress: remove.run }]}
-      footer={<Button label="Save task" busy={save.pending} onPress={save.run} />}
+      actions={
+        mayEdit ? [{ icon: 'trash-outline', label: 'Delete task', onPress: remove.run }] : []
+      }
+      footer={
+        <RoleGate allows={canWrite}>
+          <Button label="Save task" busy={save.pending} onPress={save.run} />
+        </RoleGate>
+      }
     >
       {contact && (
         <Card flush>
@@ -32,12 +41,14 @@ export function EditTaskForm({ task }: Props) {
         </Card>
       )}
       <TaskFields control={control} />
-      <Button
-        variant="secondary"
-        icon={isDone ? 'arrow-undo-outline' : 'checkmark-circle-outline'}
-        label={isDone ? 'Reopen task' : 'Mark as done'}
-        onPress={toggle.run}
-      />
+      {mayEdit && (
+        <Button
+          variant="secondary"
+          icon={isDone ? 'arrow-undo-outline' : 'checkmark-circle-outline'}
+          label={isDone ? 'Reopen task' : 'Mark as done'}
+          onPress={toggle.run}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { canWrite } from '@cardhaul/domain';
 import { useRecord } from '../../hooks/useRecord';
 import { useNewTaskForm } from '../../hooks/useTaskForm';
 import { plural } from '../../lib/plural';
@@ -6,6 +7,7 @@ import { Card } from '../Card';
 import { ContactRow } from '../contacts/ContactRow';
 import { FormScreen } from '../FormScreen';
 import { Notice } from '../Notice';
+import { RoleGate } from '../RoleGate';
 import { ContactField } from './ContactField';
 import { TaskFields } from './TaskFields';
 
@@ -20,11 +22,13 @@ export function NewTaskForm({ contactIds }: Props) {
     <FormScreen
       title={count > 1 ? 'New tasks' : 'New task'}
       footer={
-        <Button
-          label={count > 1 ? `Save ${plural(count, 'task')}` : 'Save task'}
-          busy={save.pending}
-          onPress={save.run}
-        />
+        <RoleGate allows={canWrite}>
+          <Button
+            label={count > 1 ? `Save ${plural(count, 'task')}` : 'Save task'}
+            busy={save.pending}
+            onPress={save.run}
+          />
+        </RoleGate>
       }
     >
       {count === 0 && <ContactField control={control} />}

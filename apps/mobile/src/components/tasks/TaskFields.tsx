@@ -1,6 +1,5 @@
 import type { TaskPriority } from '@cardhaul/domain';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { toDay } from '../../lib/dates';
 import { quickDueTimes, type TaskFormValues } from '../../lib/taskForm';
@@ -36,10 +35,7 @@ export function TaskFields({ control }: Props) {
         name="title"
         label="Title"
         placeholder="What needs doing?"
-        returnKeyType="done"
-        multiline
-        submitBehavior="blurAndSubmit"
-        style={styles.title}
+        wraps
       />
       <QuickChoices choices={COMMON_TITLES} value={title.value} onChange={title.onChange} />
       <DateField
@@ -63,8 +59,3 @@ export function TaskFields({ control }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Starts at one line, and grows with a long title.
-  title: { minHeight: 0 },
-});

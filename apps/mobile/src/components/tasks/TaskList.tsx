@@ -3,13 +3,13 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useMembership } from '../../hooks/useMembership';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { TaskView } from '../../lib/taskLists';
 import { spacing } from '../../theme';
 import { ADD_BUTTON_CLEARANCE } from '../AddButton';
+import { AfterFirstLoad } from '../AfterFirstLoad';
 import { EmptyState } from '../EmptyState';
-import { Loading } from '../Loading';
 import { SectionTitle } from '../SectionTitle';
 import { ReminderNotice } from './ReminderNotice';
 import { TaskCard } from './TaskCard';
@@ -17,6 +17,7 @@ import { TaskCard } from './TaskCard';
 type Props = { view: TaskView; tasks: Task[]; now: Date };
 
 export function TaskList({ view, tasks, now }: Props) {
+  const { user } = useMembership();
   const refresh = useRefresh();
   const list = useRef<FlashListRef<Task>>(null);
   useScrollToTop(list);
@@ -27,24 +28,40 @@ export function TaskList({ view, tasks, now }: Props) {
         refreshControl={<RefreshControl {...refresh} />}
         contentContainerStyle={styles.empty}
       >
-        <NoTasks view={view} />
+        <AfterFirstLoad subject="tasks">
+          <EmptyState {...EMPTY_STATES[view]} />
+        </AfterFirstLoad>
       </ScrollView>
     );
   }
 
-  const firstDone = tasks.find((task) => task.status === 'done');
-  const hasOpenTasks = firstDone !== tasks[0];
+  const hasOpenTasks = tasks[0]?.status === 'open';
+
+  // The tab's badge counts only one's own overdue tasks, so they stand apart.
+  function headingOf(task: Task | undefined) {
+    if (task?.status === 'done') return 'Completed';
+    if (!task || view !== 'overdue') return null;
+    return task.assignee_id === user.id ? 'Yours' : 'Teammates';
+  }
+
+  function renderTask(task: Task, index: number) {
+    const heading = headingOf(task);
+    return (
+      <View style={styles.item}>
+        {heading && heading !== headingOf(tasks[index - 1]) && (
+          <SectionTitle>{heading}</SectionTitle>
+        )}
+        <TaskCard task={task} now={now} />
+      </View>
+    );
+  }
+
   return (
     <FlashList
       ref={list}
       data={tasks}
       keyExtractor={(task) => task.id}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          {item === firstDone && <SectionTitle>Completed</SectionTitle>}
-          <TaskCard task={item} now={now} />
-        </View>
-      )}
+      renderItem={({ item, index }) => renderTask(item, index)}
       ListHeaderComponent={view === 'mine' && hasOpenTasks ? <ReminderNotice /> : null}
       // Otherwise the list would follow a ticked task down to the completed ones.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -58,7 +75,7 @@ const EMPTY_STATES = {
   mine: {
     icon: 'checkbox-outline',
     title: 'Nothing on your list',
-    message: 'Follow-ups that are assigned to you show here.',
+    message: 'Tasks assigned to you show here.',
   },
   all: {
     icon: 'checkbox-outline',
@@ -71,19 +88,6 @@ const EMPTY_STATES = {
     message: 'Your team is on top of its follow-ups.',
   },
 } as const;
-
-function NoTasks({ view }: Pick<Props, 'view'>) {
-  const { hasPulled, isOffline } = useSyncStatus();
-  if (hasPulled) return <EmptyState {...EMPTY_STATES[view]} />;
-  if (!isOffline) return <Loading label="Loading your team's tasks…" />;
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      title="Waiting for a connection"
-      message="Your team's tasks will load as soon as there is one."
-    />
-  );
-}
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, paddingBottom: ADD_BUTTON_CLEARANCE },

@@ -1,19 +1,17 @@
 import { canWrite } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useAction } from '../../hooks/useAction';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 import { useMembership } from '../../hooks/useMembership';
 import { useSheet } from '../../hooks/useSheet';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { EventSheet } from '../pickers/EventSheet';
+import { CurrentEventSheet } from '../pickers/CurrentEventSheet';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 
 export function PhoneRows() {
   const navigation = useNavigation();
   const mayScan = canWrite(useMembership().role);
-  const { event, choose } = useCurrentEvent();
-  const chooseEvent = useAction("Couldn't set the event", choose);
+  const { event } = useCurrentEvent();
   const sheet = useSheet();
   const { waitingChanges, waitingScans, notSaved } = useSyncStatus();
   const unsentCount = waitingChanges + waitingScans + notSaved;
@@ -37,12 +35,7 @@ export function PhoneRows() {
           />
         )}
       </RowGroup>
-      <EventSheet
-        title="File new scans under"
-        {...sheet.props}
-        value={event?.id ?? null}
-        onChange={chooseEvent.run}
-      />
+      <CurrentEventSheet {...sheet.props} />
     </>
   );
 }

@@ -4,15 +4,18 @@ import { useSheet } from '../../hooks/useSheet';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { plural } from '../../lib/plural';
 import type { ScanJob } from '../../sync/scans/scanJob';
+import type { NoteInput } from '../../sync/scans/scanQueue';
 import { spacing } from '../../theme';
+import { NoteComposer } from '../notes/NoteComposer';
 import { TagsSheet } from '../pickers/TagsSheet';
 import { Pill } from '../Pill';
-import { ScanNoteSheet } from './ScanNoteSheet';
+import { Sheet } from '../Sheet';
 
-type Props = { scan: ScanJob; onAddBack: () => void };
+/** `card` is what to call it, such as "the last card". */
+type Props = { scan: ScanJob; card: string; onAddBack: () => void };
 
-/** What can be added to the card just captured, without leaving the camera. */
-export function LastScanActions({ scan, onAddBack }: Props) {
+/** What can be added to a card from the moment it is captured, read or not. */
+export function ScanPills({ scan, card, onAddBack }: Props) {
   const { scans } = useWorkspace();
   const noteSheet = useSheet();
   const tagsSheet = useSheet();
@@ -20,26 +23,34 @@ export function LastScanActions({ scan, onAddBack }: Props) {
     scans.setTags(scan.id, tagIds),
   );
   const [notes, tags] = [scan.notes.length, scan.tag_ids.length];
+
+  async function addNote(note: NoteInput) {
+    await scans.addNote(scan.id, note);
+    noteSheet.close();
+  }
+
   return (
     <View style={styles.pills}>
       <Pill
         icon="mic-outline"
         label={notes > 0 ? plural(notes, 'note') : 'Note'}
-        spokenLabel="Add a note to the last card"
+        spokenLabel={`Add a note to ${card}`}
         selected={notes > 0}
         onPress={noteSheet.open}
       />
       <Pill
         icon="pricetag-outline"
         label={tags > 0 ? plural(tags, 'tag') : 'Tag'}
-        spokenLabel="Tag the last card"
+        spokenLabel={`Tag ${card}`}
         selected={tags > 0}
         onPress={tagsSheet.open}
       />
       {!scan.photos.back && <Pill label="Add back" onPress={onAddBack} />}
-      <ScanNoteSheet scanId={scan.id} {...noteSheet.props} />
+      <Sheet title="What did you talk about?" {...noteSheet.props}>
+        <NoteComposer onText={(text) => addNote({ text })} onVoice={addNote} />
+      </Sheet>
       <TagsSheet
-        title="Tag the last card"
+        title={`Tag ${card}`}
         {...tagsSheet.props}
         value={scan.tag_ids}
         onChange={setTags.run}
