@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import { extname, join } from 'node:path';
 import { createPool, type Reader } from './pool';
 import { ReaderThread } from './readerThread';
+import { turnOffTelemetry } from './telemetry';
 
 export type { CardPhoto, CardToRead, ReadCard } from './card';
 export type { Reader } from './pool';
@@ -19,9 +20,7 @@ type ReaderOptions = {
 };
 
 export function startReader({ workers, execArgv }: ReaderOptions): Reader {
-  // onnxruntime reads the process's real environment, which only the main thread can change.
-  process.env.ORT_DISABLE_TELEMETRY = '1';
-
+  turnOffTelemetry();
   const fairShare = Math.max(1, Math.floor(availableParallelism() / workers));
   const settings = {
     // worker.ts lies beside this file, and worker.js beside the built server.

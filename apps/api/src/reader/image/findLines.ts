@@ -29,7 +29,7 @@ export async function findLines(photo: Picture, detector: Model): Promise<Box[]>
   const scale = scaleFor(photo, PIXELS.firstLook);
   const boxes = await detectLines(photo, scale, detector);
   const isHardToSee = isAskew(boxes) || isTiny(boxes, scale);
-  const found = isHardToSee ? await lookCloser(photo, frameAround(boxes), detector) : boxes;
+  const found = isHardToSee ? await lookCloser(photo, frameAround(boxes, photo), detector) : boxes;
   return joinOverlapping(largestPrint(found));
 }
 
@@ -46,9 +46,15 @@ function isTiny(boxes: Box[], scale: number): boolean {
   return thicknesses.length > 0 && quantile(thicknesses, 0.3) < LEAST_THICKNESS;
 }
 
-/** A box of whole pixels that lies as the lines do, and holds them all with room to spare. */
-function frameAround(boxes: Box[]): Box {
-  const frame = boxAround(boxes.flatMap(endsOf), mainAxis(boxes));
+/**
+ * A box of whole pixels that lies as the lines do and holds them with room to spare. It holds the
+ * middle of the photo too, where the card's smallest print may have gone unseen.
+ */
+function frameAround(boxes: Box[], { width, height }: Picture): Box {
+  const middle = [0.3, 0.7].flatMap((x) =>
+    [0.3, 0.7].map((y) => ({ x: x * width, y: y * height })),
+  );
+  const frame = boxAround([...boxes.flatMap(endsOf), ...middle], mainAxis(boxes));
   const room = Math.max(...boxes.map(({ thickness }) => thickness)) + 0.2 * frame.length;
   return {
     ...frame,

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { loadTesseract, type Tesseract } from './tesseract';
-import type { Picture } from './photo';
+import { CHANNELS, type Picture } from './photo';
 import { streamline } from './streamline';
 
 /** A neural network that looks at one picture. */
@@ -35,6 +34,8 @@ export async function loadModels(threads: number): Promise<Models> {
 }
 
 async function loadModel(path: string, threads: number): Promise<Model> {
+  // Imported no sooner than this, so that its telemetry is off by then.
+  const { InferenceSession, Tensor } = await import('onnxruntime-node');
   const session = await InferenceSession.create(streamline(await readFile(path)), {
     // Hardly two pictures have the same size, so a memory plan for each would only pile up.
     enableMemPattern: false,
@@ -44,13 +45,14 @@ async function loadModel(path: string, threads: number): Promise<Model> {
     extra: { session: { force_spinning_stop: '1' } },
   });
   return async (picture) => {
-    const [output] = Object.values(await session.run({ x: toTensor(picture) }));
+    const x = new Tensor(toPlanes(picture), [1, CHANNELS, picture.height, picture.width]);
+    const [output] = Object.values(await session.run({ x }));
     return output?.data as Float32Array;
   };
 }
 
 /** The models were trained on planes of blue, green and red, each from -1 to 1. */
-function toTensor({ pixels, width, height }: Picture): Tensor {
+function toPlanes({ pixels, width, height }: Picture): Float32Array {
   const area = width * height;
   const channels = pixels.length / area;
   const planes = new Float32Array(pixels.length);
@@ -60,5 +62,5 @@ function toTensor({ pixels, width, height }: Picture): Tensor {
       planes[plane + index] = (pixels[index * channels + channel] ?? 0) / 127.5 - 1;
     }
   }
-  return new Tensor(planes, [1, channels, height, width]);
+  return planes;
 }

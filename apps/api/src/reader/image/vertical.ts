@@ -1,7 +1,7 @@
-import { isLong, runsAcross } from './box';
-import { weightOf } from './glyph';
+import { facing, isLong, QUARTER_TURN, runsAcross, type Box } from './box';
+import { textOf } from './glyph';
 import type { Ink } from './ink';
-import { readStrip, type Line } from './line';
+import { readLine, readStrip, type Line } from './line';
 import type { Models } from './models';
 import { CHANNELS, type Picture } from './photo';
 import { centreOf, sizeOf, type Span } from './span';
@@ -25,12 +25,30 @@ export async function findColumnAngle(
     const line = highest(family, (line) => countHan(line) ** 2 / line.glyphs.length);
     if (!line) continue;
     const column = await readAsColumn(photo, line, models);
-    if (weightOf(column.glyphs) > 0.8 * weightOf(line.glyphs)) return line.box.angle;
+    if (countHan(column) > 0.6 * countHan(line)) return line.box.angle;
   }
   return undefined;
 }
 
-export async function readAsColumn(photo: Picture, line: Line, models: Models): Promise<Line> {
+export async function readVerticalCard(
+  photo: Picture,
+  boxes: Box[],
+  downwards: number,
+  models: Models,
+) {
+  const angle = downwards - QUARTER_TURN;
+  const lines: Line[] = [];
+  for (const box of boxes) {
+    const isColumn = runsAcross(box, angle);
+    const line = await readLine(photo, facing(box, isColumn ? downwards : angle), models);
+    // Latin print lies on its side in a column, so it is already the right way round.
+    const isLatin = /[\w@.-]{6}/.test(textOf(line.glyphs));
+    lines.push(isColumn && !isLatin ? await readAsColumn(photo, line, models) : line);
+  }
+  return { lines, angle };
+}
+
+async function readAsColumn(photo: Picture, line: Line, models: Models): Promise<Line> {
   const strip = standCharactersUp(cutStrip(photo, line.box), line.ink);
   return { box: line.box, ...(await readStrip(strip, models)) };
 }

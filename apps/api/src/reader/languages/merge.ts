@@ -10,6 +10,7 @@ import {
 } from '../image/glyph';
 
 const SURE = 0.8;
+const BELIEVABLE = 0.55;
 const SCORE_WHEN_CONTESTED = 0.5;
 
 /** A stretch of a line on which the two readings differ. Either side may be empty. */
@@ -42,7 +43,7 @@ export const isSpecial = ({ character }: Glyph) => /[^\p{ASCII}\P{L}]|〒/u.test
 
 /** Both saw the same letter, but only Tesseract sees its accent. */
 function confirm(first: Glyph, second = first): Glyph {
-  if (second.character !== first.character && isSpecial(second)) {
+  if (second.character !== first.character && isSpecial(second) && second.score > BELIEVABLE) {
     return { ...first, character: second.character, score: second.score };
   }
   return { ...first, score: Math.max(first.score, second.score) };
@@ -58,7 +59,7 @@ function secondWins({ first, second }: Dispute, isSecondSure: boolean): boolean 
   if (second.some(isSpecial)) {
     // The recogniser is confidently wrong about letters that it lacks: "B" for ß, "t" for ł.
     const handicap = first.every(isSpecial) ? 0.1 : 0.3;
-    return meanScore(second) > Math.max(0.55, meanScore(first) - handicap);
+    return meanScore(second) > Math.max(BELIEVABLE, meanScore(first) - handicap);
   }
   if (!isSecondSure || ![...first, ...second].some(isLetterOrDigit)) return false;
   if (second.length === 0) return first.length === 1 && lowestScore(first) < SURE;
