@@ -1,6 +1,6 @@
 // The way here from a QR code that the app drew is in apps/mobile/test/screens/sharing.test.tsx.
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { after, before, it } from 'node:test';
 import axe from 'axe-core';
 import {
   largePicture,
@@ -26,10 +26,8 @@ before(async () => {
 });
 after(() => browser?.close());
 
-const newOwner = async () => (await api.createTeam({ roles: [] })).owner;
-
 async function cardLink(text = 'Head of Sales') {
-  const owner = await newOwner();
+  const owner = await api.createOwner();
   const card = await publishPage(owner, '/card', {
     name: text,
     title: text,
@@ -42,7 +40,7 @@ async function cardLink(text = 'Head of Sales') {
 }
 
 async function boothLink(text) {
-  const owner = await newOwner();
+  const owner = await api.createOwner();
   const booth = await publishPage(owner, '/booth', {
     company_name: text,
     description: text,
@@ -55,14 +53,14 @@ async function boothLink(text) {
 
 const EVERY_PAGE = {
   'a card page': cardLink,
-  'a booth page': async () => (await publishFullBooth(await newOwner())).link,
+  'a booth page': async () => (await publishFullBooth(await api.createOwner())).link,
   'the invitation page': () => `${api.url}/join/ABCD2345`,
   'the unavailable page': () => `${api.url}/c/nobody-here`,
 };
 
 for (const [name, linkTo] of Object.entries(EVERY_PAGE)) {
   for (const colorScheme of ['light', 'dark']) {
-    test(`axe finds no violation on ${name} in ${colorScheme} mode`, async () => {
+    it(`axe finds no violation on ${name} in ${colorScheme} mode`, async () => {
       await page.emulateMedia({ colorScheme });
       await page.goto(await linkTo());
       await page.evaluate(axe.source);
@@ -73,18 +71,18 @@ for (const [name, linkTo] of Object.entries(EVERY_PAGE)) {
 }
 
 for (const [name, linkWith] of Object.entries({ card: cardLink, booth: boothLink })) {
-  test(`markup in any field of a ${name} stays text`, async () => {
+  it(`markup in any field of a ${name} stays text`, async () => {
     await page.goto(await linkWith(MARKUP));
     assert.equal(await page.innerText('h1'), MARKUP);
     assert.equal(await page.locator('u, script, [href^="javascript:"]').count(), 0);
   });
 
-  test(`long words on a ${name} page fit a small phone`, async () => {
+  it(`long words on a ${name} page fit a small phone`, async () => {
     await page.goto(await linkWith('Verpackungsautomatisierungsgesellschaft'.repeat(2)));
     assert.equal(await page.evaluate('document.documentElement.scrollWidth'), SMALL_PHONE.width);
   });
 
-  test(`a ${name} page's security policy lets its picture load`, async () => {
+  it(`a ${name} page's security policy lets its picture load`, async () => {
     await page.goto(await linkWith('Acme'));
     assert.ok((await page.evaluate('document.images[0].naturalWidth')) > 0);
   });

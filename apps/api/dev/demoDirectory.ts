@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { TAG_COLOURS, fullName, newContactSchema } from '@cardhaul/domain';
-import type { NewCustomField, TagFields } from '@cardhaul/domain';
+import {
+  TAG_COLOURS,
+  fullName,
+  newContactSchema,
+  type NewCustomField,
+  type TagFields,
+} from '@cardhaul/domain';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { formatISO } from 'date-fns/formatISO';

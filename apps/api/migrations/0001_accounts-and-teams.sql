@@ -65,6 +65,9 @@ CREATE TABLE removals (
   joined_at timestamptz NOT NULL
 );
 
+-- A deleted team, until its folder of files has been removed too.
+CREATE TABLE deleted_teams (id uuid PRIMARY KEY);
+
 CREATE VIEW members AS
   SELECT users.id, users.display_name, users.email, memberships.*
   FROM memberships JOIN users ON users.id = memberships.user_id;

@@ -1,10 +1,10 @@
 import type { BoothPage } from '@cardhaul/domain';
 import { sha256 } from '../lib/hash';
-import type { Database } from './pool';
+import type { Database, TeamScope } from './pool';
 
 export type BoothRow = Omit<BoothPage, 'link'>;
 
-export async function findBooth(db: Database, teamId: string): Promise<BoothRow | undefined> {
+export async function findBooth({ db, teamId }: TeamScope): Promise<BoothRow | undefined> {
   const { rows } = await db.query<BoothRow>('SELECT * FROM booths WHERE team_id = $1', [teamId]);
   return rows[0];
 }

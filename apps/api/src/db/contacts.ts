@@ -1,8 +1,14 @@
 import { dedupeKey, matchKeys, type Contact, type ContactFields } from '@cardhaul/domain';
 import { pullPage } from './paging';
-import { onlyRow } from './pool';
-import { RESTAMP, STAMP_COLUMNS, SYNCED_COLUMNS, stampValues } from './syncedRows';
-import type { Draft, Stamp, TeamScope } from './syncedRows';
+import { onlyRow, type TeamScope } from './pool';
+import {
+  RESTAMP,
+  STAMP_COLUMNS,
+  SYNCED_COLUMNS,
+  stampValues,
+  type Draft,
+  type Stamp,
+} from './syncedRows';
 
 /** The keys that duplicates are found by follow from the fields, so saving works them out. */
 export type ContactDraft = Omit<Draft<Contact>, 'dedupe_key'>;
@@ -17,8 +23,8 @@ const COLUMNS = `${SYNCED_COLUMNS}, ${OWN_COLUMNS}`;
 const teamMatchKeys = (teamId: string, fields: ContactFields) =>
   matchKeys(fields).map((key) => `${teamId} ${key}`);
 
-export const pullContacts = ({ db, teamId }: TeamScope, since: unknown) =>
-  pullPage<Contact>(db, { table: 'contacts', columns: COLUMNS }, teamId, since);
+export const pullContacts = (scope: TeamScope, since: unknown) =>
+  pullPage<Contact>(scope, { table: 'contacts', columns: COLUMNS }, since);
 
 export async function findContact(
   { db, teamId }: TeamScope,

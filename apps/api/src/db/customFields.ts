@@ -1,13 +1,19 @@
 import type { CustomField } from '@cardhaul/domain';
 import { pullPage } from './paging';
-import { onlyRow } from './pool';
-import { RESTAMP, STAMP_COLUMNS, SYNCED_COLUMNS, stampValues } from './syncedRows';
-import type { Draft, Stamp, TeamScope } from './syncedRows';
+import { onlyRow, type TeamScope } from './pool';
+import {
+  RESTAMP,
+  STAMP_COLUMNS,
+  SYNCED_COLUMNS,
+  stampValues,
+  type Draft,
+  type Stamp,
+} from './syncedRows';
 
 const COLUMNS = `${SYNCED_COLUMNS}, label, type, choices, status`;
 
-export const pullCustomFields = ({ db, teamId }: TeamScope, since: unknown) =>
-  pullPage<CustomField>(db, { table: 'custom_fields', columns: COLUMNS }, teamId, since);
+export const pullCustomFields = (scope: TeamScope, since: unknown) =>
+  pullPage<CustomField>(scope, { table: 'custom_fields', columns: COLUMNS }, since);
 
 export async function findCustomFields(
   { db, teamId }: TeamScope,

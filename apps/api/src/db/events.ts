@@ -1,13 +1,19 @@
 import type { TeamEvent } from '@cardhaul/domain';
 import { pullPage } from './paging';
-import { onlyRow } from './pool';
-import { RESTAMP, STAMP_COLUMNS, SYNCED_COLUMNS, stampValues } from './syncedRows';
-import type { Draft, Stamp, TeamScope } from './syncedRows';
+import { onlyRow, type TeamScope } from './pool';
+import {
+  RESTAMP,
+  STAMP_COLUMNS,
+  SYNCED_COLUMNS,
+  stampValues,
+  type Draft,
+  type Stamp,
+} from './syncedRows';
 
 const COLUMNS = `${SYNCED_COLUMNS}, name, start_date, end_date, location, status`;
 
-export const pullEvents = ({ db, teamId }: TeamScope, since: unknown) =>
-  pullPage<TeamEvent>(db, { table: 'events', columns: COLUMNS }, teamId, since);
+export const pullEvents = (scope: TeamScope, since: unknown) =>
+  pullPage<TeamEvent>(scope, { table: 'events', columns: COLUMNS }, since);
 
 export async function findEvent(
   { db, teamId }: TeamScope,

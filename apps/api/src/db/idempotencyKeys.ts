@@ -1,15 +1,13 @@
-import type { Database } from './pool';
+import type { Database, TeamScope } from './pool';
 
 /** False when an earlier write has already recorded this key. */
 export async function claimIdempotencyKey(
-  db: Database,
-  teamId: string,
+  { db, teamId }: TeamScope,
   keyHash: Buffer,
   now: Date,
 ): Promise<boolean> {
   const { rowCount } = await db.query(
-    `INSERT INTO idempotency_keys (team_id, key_hash, created_at)
-     SELECT id, $2, $3 FROM teams WHERE id = $1
+    `INSERT INTO idempotency_keys (team_id, key_hash, created_at) VALUES ($1, $2, $3)
      ON CONFLICT DO NOTHING`,
     [teamId, keyHash, now],
   );

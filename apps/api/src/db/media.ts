@@ -1,8 +1,8 @@
-import type { Database } from './pool';
+import type { Database, TeamScope } from './pool';
 
 export type MediaKind = 'image' | 'audio' | 'pdf';
 
-export type MediaFacts = { content_type: string; size_bytes: number } & (
+type MediaFacts = { content_type: string; size_bytes: number } & (
   | { kind: 'image'; width: number; height: number }
   | { kind: 'audio' | 'pdf'; width: null; height: null }
 );
@@ -35,11 +35,7 @@ export async function insertMedia(db: Database, media: Media): Promise<boolean> 
   return rowCount === 1;
 }
 
-export async function findMedia(
-  db: Database,
-  teamId: string,
-  id: string,
-): Promise<Media | undefined> {
+export async function findMedia({ db, teamId }: TeamScope, id: string): Promise<Media | undefined> {
   const { rows } = await db.query<Media>(
     `SELECT ${COLUMNS} FROM media WHERE team_id = $1 AND id = $2`,
     [teamId, id],
@@ -51,4 +47,13 @@ export async function findMedia(
 export async function findMediaOfAnyTeam(db: Database, id: string): Promise<Media | undefined> {
   const { rows } = await db.query<Media>(`SELECT ${COLUMNS} FROM media WHERE id = $1`, [id]);
   return rows[0];
+}
+
+/** The ids of the team's files: all of them, or those stored before a time. */
+export async function listMediaIds({ db, teamId }: TeamScope, before?: Date): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    'SELECT id FROM media WHERE team_id = $1 AND created_at < $2',
+    [teamId, before ?? 'infinity'],
+  );
+  return rows.map((row) => row.id);
 }

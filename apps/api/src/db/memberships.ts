@@ -1,11 +1,9 @@
 import type { Member, Membership, Role } from '@cardhaul/domain';
 import { pullPage } from './paging';
-import { onlyRow, type Database } from './pool';
+import { onlyRow, type Database, type TeamScope } from './pool';
+import type { Stamp } from './syncedRows';
 
-/** The part of a team write that a changed row is stamped with. */
-type Stamp = { db: Database; teamId: string; revision: number; now: Date };
-
-export type MembershipChanges = Partial<Pick<Member, 'role' | 'status'>> & {
+type MembershipChanges = Partial<Pick<Member, 'role' | 'status'>> & {
   left_by_choice?: boolean;
 };
 
@@ -15,13 +13,12 @@ const COLUMNS = `id, team_id, user_id, display_name, email, role, status, joined
 
 const SELECT_MEMBER = `SELECT ${COLUMNS} FROM members WHERE team_id = $1 AND user_id = $2`;
 
-export const pullMembers = (db: Database, teamId: string, since: unknown) =>
-  pullPage<Member>(db, { table: 'members', columns: COLUMNS }, teamId, since);
+export const pullMembers = (scope: TeamScope, since: unknown) =>
+  pullPage<Member>(scope, { table: 'members', columns: COLUMNS }, since);
 
 /** Finds former members too: check `status`. */
 export async function findMember(
-  db: Database,
-  teamId: string,
+  { db, teamId }: TeamScope,
   userId: string,
 ): Promise<Member | undefined> {
   const { rows } = await db.query<Member>(SELECT_MEMBER, [teamId, userId]);
@@ -37,7 +34,7 @@ export async function findActiveMembership(db: Database, userId: string) {
   return rows[0];
 }
 
-export async function listActiveUserIds(db: Database, teamId: string): Promise<string[]> {
+export async function listActiveUserIds({ db, teamId }: TeamScope): Promise<string[]> {
   const { rows } = await db.query<{ user_id: string }>(
     `SELECT user_id FROM memberships WHERE team_id = $1 AND status = 'active'`,
     [teamId],
@@ -45,7 +42,7 @@ export async function listActiveUserIds(db: Database, teamId: string): Promise<s
   return rows.map((row) => row.user_id);
 }
 
-export async function needsReadmission(db: Database, teamId: string, userId: string) {
+export async function needsReadmission({ db, teamId }: TeamScope, userId: string) {
   const { rowCount } = await db.query(
     `SELECT FROM memberships
      WHERE team_id = $1 AND user_id = $2 AND status = 'removed' AND NOT left_by_choice`,
@@ -54,16 +51,8 @@ export async function needsReadmission(db: Database, teamId: string, userId: str
   return rowCount === 1;
 }
 
-export async function countActiveMembers(db: Database, teamId: string): Promise<number> {
-  const result = await db.query<{ count: number }>(
-    `SELECT count(*) FROM memberships WHERE team_id = $1 AND status = 'active'`,
-    [teamId],
-  );
-  return onlyRow(result).count;
-}
-
 export async function activateMembership(
-  { db, teamId, revision, now }: Stamp,
+  { db, teamId, revision, now, changed }: Stamp,
   userId: string,
   role: Role,
 ): Promise<void> {
@@ -76,11 +65,12 @@ export async function activateMembership(
          updated_at = $5, version = memberships.version + 1`,
     [teamId, userId, role, revision, now],
   );
+  changed('members');
 }
 
 /** With no changes, this still makes teammates pull the member again, as after a new name. */
 export async function updateMembership(
-  { db, teamId, revision, now }: Stamp,
+  { db, teamId, revision, now, changed }: Stamp,
   userId: string,
   changes: MembershipChanges = {},
 ): Promise<Member> {
@@ -92,5 +82,6 @@ export async function updateMembership(
      WHERE team_id = $1 AND user_id = $2`,
     [teamId, userId, changes.role, changes.status, changes.left_by_choice, revision, now],
   );
+  changed('members');
   return onlyRow(await db.query<Member>(SELECT_MEMBER, [teamId, userId]));
 }

@@ -1,14 +1,20 @@
 import type { Note } from '@cardhaul/domain';
 import { pullPage } from './paging';
-import { onlyRow } from './pool';
-import { RESTAMP, STAMP_COLUMNS, SYNCED_COLUMNS, stampValues } from './syncedRows';
-import type { Draft, Stamp, TeamScope } from './syncedRows';
+import { onlyRow, type TeamScope } from './pool';
+import {
+  RESTAMP,
+  STAMP_COLUMNS,
+  SYNCED_COLUMNS,
+  stampValues,
+  type Draft,
+  type Stamp,
+} from './syncedRows';
 
 const OWN_COLUMNS = 'contact_id, text, audio_url, duration_s, status, author_id, kind, automatic';
 const COLUMNS = `${SYNCED_COLUMNS}, ${OWN_COLUMNS}`;
 
-export const pullNotes = ({ db, teamId }: TeamScope, since: unknown) =>
-  pullPage<Note>(db, { table: 'notes', columns: COLUMNS }, teamId, since);
+export const pullNotes = (scope: TeamScope, since: unknown) =>
+  pullPage<Note>(scope, { table: 'notes', columns: COLUMNS }, since);
 
 export async function findNote({ db, teamId }: TeamScope, id: string): Promise<Note | undefined> {
   const { rows } = await db.query<Note>(

@@ -1,6 +1,6 @@
 import type { Page } from '@cardhaul/domain';
 import { ApiError } from '../lib/errors';
-import type { Database } from './pool';
+import type { TeamScope } from './pool';
 
 export const PAGE_SIZE = 1000;
 
@@ -21,9 +21,8 @@ function parseCursor(since: unknown = '') {
  * (team_id, revision, id).
  */
 export async function pullPage<Item extends { id: string }>(
-  db: Database,
+  { db, teamId }: TeamScope,
   { table, columns }: { table: string; columns: string },
-  teamId: string,
   since: unknown,
 ): Promise<Page<Item>> {
   const after = parseCursor(since);

@@ -5,6 +5,9 @@ import { messageOf, systemCodeOf } from '../lib/errors';
 /** The pool, or one of its connections inside a transaction. */
 export type Database = Pick<PoolClient, 'query'>;
 
+/** A connection, and the one team that a statement may touch. */
+export type TeamScope = { db: Database; teamId: string };
+
 export const connectionSettings = (databaseUrl: string) => ({
   connectionString: databaseUrl,
   connectionTimeoutMillis: 10_000,

@@ -1,5 +1,5 @@
 import type { Plan, ProProductId, Receipt } from '@cardhaul/domain';
-import type { Database } from './pool';
+import type { Database, TeamScope } from './pool';
 
 export type Purchase = Receipt & {
   team_id: string;
@@ -25,8 +25,7 @@ export async function savePurchase(db: Database, purchase: Purchase): Promise<bo
 
 /** One that is due to renew counts for a day more, so that Pro has no gap until its next check. */
 export async function findCurrentPurchase(
-  db: Database,
-  teamId: string,
+  { db, teamId }: TeamScope,
   now: Date,
 ): Promise<Plan['subscription']> {
   const { rows } = await db.query<NonNullable<Plan['subscription']>>(

@@ -1,7 +1,6 @@
 // A task's reminder is owed until the assignee's phone has pulled the task, or it has been mailed.
 import type { ContactFields, Task } from '@cardhaul/domain';
-import type { Database } from './pool';
-import type { TeamScope } from './syncedRows';
+import type { Database, TeamScope } from './pool';
 
 type TaskVersion = Pick<Task, 'id' | 'version'>;
 

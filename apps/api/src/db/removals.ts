@@ -1,8 +1,8 @@
 import type { Membership } from '@cardhaul/domain';
-import type { Database } from './pool';
+import type { Database, TeamScope } from './pool';
 
 /** Call it while the memberships still exist. */
-export async function insertRemovals(db: Database, teamId: string, userIds: string[]) {
+export async function insertRemovals({ db, teamId }: TeamScope, userIds: string[]) {
   await db.query(
     `INSERT INTO removals (user_id, team_id, role, joined_at)
      SELECT user_id, team_id, role, joined_at FROM memberships

@@ -1,19 +1,19 @@
 import type { Extraction } from '@cardhaul/domain';
-import { onlyRow, type Database } from './pool';
+import { onlyRow, type TeamScope } from './pool';
 
-export type ScanKey = { teamId: string; scanId: string; additionsHash: Buffer };
+type ScanKey = { scanId: string; additionsHash: Buffer };
 
-export async function wasScanRead(db: Database, { teamId, scanId }: ScanKey): Promise<boolean> {
-  const { rowCount } = await db.query('SELECT FROM scans WHERE team_id = $1 AND id = $2 LIMIT 1', [
-    teamId,
-    scanId,
-  ]);
-  return rowCount === 1;
+export async function countExtractions({ db, teamId }: TeamScope, scanId: string): Promise<number> {
+  const result = await db.query<{ count: number }>(
+    'SELECT count(*) FROM scans WHERE team_id = $1 AND id = $2',
+    [teamId, scanId],
+  );
+  return onlyRow(result).count;
 }
 
 export async function findExtraction(
-  db: Database,
-  { teamId, scanId, additionsHash }: ScanKey,
+  { db, teamId }: TeamScope,
+  { scanId, additionsHash }: ScanKey,
 ): Promise<Extraction | undefined> {
   const { rows } = await db.query<{ result: Extraction }>(
     'SELECT result FROM scans WHERE team_id = $1 AND id = $2 AND additions_hash = $3',
@@ -23,8 +23,8 @@ export async function findExtraction(
 }
 
 export async function insertExtraction(
-  db: Database,
-  { teamId, scanId, additionsHash }: ScanKey,
+  { db, teamId }: TeamScope,
+  { scanId, additionsHash }: ScanKey,
   extraction: Extraction,
   now: Date,
 ): Promise<void> {
@@ -36,7 +36,7 @@ export async function insertExtraction(
   );
 }
 
-export async function countScansSince(db: Database, teamId: string, time: Date): Promise<number> {
+export async function countScansSince({ db, teamId }: TeamScope, time: Date): Promise<number> {
   const result = await db.query<{ count: number }>(
     'SELECT count(DISTINCT id) FROM scans WHERE team_id = $1 AND created_at >= $2',
     [teamId, time],

@@ -1,5 +1,5 @@
 import type { Role } from '@cardhaul/domain';
-import type { Database } from './pool';
+import type { Database, TeamScope } from './pool';
 
 export type Session = {
   tokenHash: Buffer;
@@ -38,7 +38,7 @@ export async function findSession(
 }
 
 /** The token hashes of every session that may still hear about this team. */
-export async function listTeamTokenHashes(db: Database, teamId: string): Promise<Buffer[]> {
+export async function listTeamTokenHashes({ db, teamId }: TeamScope): Promise<Buffer[]> {
   const { rows } = await db.query<{ token_hash: Buffer }>(
     `SELECT token_hash FROM sessions JOIN memberships USING (user_id)
      WHERE team_id = $1 AND status = 'active'`,

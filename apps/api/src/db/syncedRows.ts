@@ -1,9 +1,6 @@
-// What the tables of contacts, notes, tasks, tags, events and custom fields have in common.
+// What the tables that phones pull have in common.
 import type { CollectionName, SyncedRecord } from '@cardhaul/domain';
-import type { Database } from './pool';
-
-/** A connection, and the one team that a statement may touch. */
-export type TeamScope = { db: Database; teamId: string };
+import { onlyRow, type TeamScope } from './pool';
 
 /** The part of a team write that stamps a changed row, and has the team's phones told of it. */
 export type Stamp = TeamScope & {
@@ -33,3 +30,14 @@ export const stampValues = ({ teamId, revision, now }: Stamp, draft: Draft<Synce
 /** What a save changes in the stamp of a row that exists, which it must call `saved`. */
 export const RESTAMP = `version = saved.version + 1, revision = excluded.revision,
   field_edited_at = excluded.field_edited_at, updated_at = excluded.updated_at`;
+
+export async function countActive(
+  { db, teamId }: TeamScope,
+  table: 'tags' | 'events' | 'custom_fields' | 'memberships',
+): Promise<number> {
+  const result = await db.query<{ count: number }>(
+    `SELECT count(*) FROM ${table} WHERE team_id = $1 AND status = 'active'`,
+    [teamId],
+  );
+  return onlyRow(result).count;
+}

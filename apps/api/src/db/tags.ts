@@ -1,13 +1,19 @@
 import { tagNameKey, type Tag } from '@cardhaul/domain';
 import { pullPage } from './paging';
-import { onlyRow } from './pool';
-import { RESTAMP, STAMP_COLUMNS, SYNCED_COLUMNS, stampValues } from './syncedRows';
-import type { Draft, Stamp, TeamScope } from './syncedRows';
+import { onlyRow, type TeamScope } from './pool';
+import {
+  RESTAMP,
+  STAMP_COLUMNS,
+  SYNCED_COLUMNS,
+  stampValues,
+  type Draft,
+  type Stamp,
+} from './syncedRows';
 
 const COLUMNS = `${SYNCED_COLUMNS}, name, category, colour, status, merged_into`;
 
-export const pullTags = ({ db, teamId }: TeamScope, since: unknown) =>
-  pullPage<Tag>(db, { table: 'tags', columns: COLUMNS }, teamId, since);
+export const pullTags = (scope: TeamScope, since: unknown) =>
+  pullPage<Tag>(scope, { table: 'tags', columns: COLUMNS }, since);
 
 export async function findTag({ db, teamId }: TeamScope, id: string): Promise<Tag | undefined> {
   const { rows } = await db.query<Tag>(

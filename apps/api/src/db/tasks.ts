@@ -1,14 +1,20 @@
 import type { Task } from '@cardhaul/domain';
 import { pullPage } from './paging';
-import { onlyRow } from './pool';
-import { RESTAMP, STAMP_COLUMNS, SYNCED_COLUMNS, stampValues } from './syncedRows';
-import type { Draft, Stamp, TeamScope } from './syncedRows';
+import { onlyRow, type TeamScope } from './pool';
+import {
+  RESTAMP,
+  STAMP_COLUMNS,
+  SYNCED_COLUMNS,
+  stampValues,
+  type Draft,
+  type Stamp,
+} from './syncedRows';
 
 const OWN_COLUMNS = 'contact_id, title, assignee_id, due_at, priority, status, done_at, creator_id';
 const COLUMNS = `${SYNCED_COLUMNS}, ${OWN_COLUMNS}`;
 
-export const pullTasks = ({ db, teamId }: TeamScope, since: unknown) =>
-  pullPage<Task>(db, { table: 'tasks', columns: COLUMNS }, teamId, since);
+export const pullTasks = (scope: TeamScope, since: unknown) =>
+  pullPage<Task>(scope, { table: 'tasks', columns: COLUMNS }, since);
 
 export async function findTask({ db, teamId }: TeamScope, id: string): Promise<Task | undefined> {
   const { rows } = await db.query<Task>(
@@ -91,9 +97,9 @@ export const moveTasksToContact = (stamp: Stamp, fromId: string, toId: string) =
   updateTasks(stamp, { set: 'contact_id = $5', where: 'contact_id = $4', values: [fromId, toId] });
 
 /** Includes the tasks that would be open again if their contact were restored. */
-export const handOverOpenTasks = (stamp: Stamp, fromUserId: string, toUserId: string) =>
+export const giveOpenTasksToOwner = (stamp: Stamp, fromUserId: string) =>
   updateTasks(stamp, {
-    set: 'assignee_id = $5, reminder_owed = true',
+    set: 'assignee_id = (SELECT owner_id FROM teams WHERE id = $1), reminder_owed = true',
     where: `assignee_id = $4 AND (status = 'open' OR deleted_with_contact)`,
-    values: [fromUserId, toUserId],
+    values: [fromUserId],
   });

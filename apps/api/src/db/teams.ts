@@ -1,5 +1,5 @@
 import type { Team } from '@cardhaul/domain';
-import { onlyRow, type Database } from './pool';
+import { onlyRow, type Database, type TeamScope } from './pool';
 
 const COLUMNS = 'id, name, invite_code, owner_id, created_at';
 const SELECT_TEAM = `SELECT ${COLUMNS} FROM teams WHERE id = $1`;
@@ -14,14 +14,14 @@ export async function insertTeam(db: Database, team: Team): Promise<void> {
   ]);
 }
 
-export async function findTeam(db: Database, id: string): Promise<Team | undefined> {
-  const { rows } = await db.query<Team>(SELECT_TEAM, [id]);
+export async function findTeam({ db, teamId }: TeamScope): Promise<Team | undefined> {
+  const { rows } = await db.query<Team>(SELECT_TEAM, [teamId]);
   return rows[0];
 }
 
 /** For use under the team's lock, where it cannot have been deleted. */
-export async function getTeam(db: Database, id: string): Promise<Team> {
-  return onlyRow(await db.query<Team>(SELECT_TEAM, [id]));
+export async function getTeam({ db, teamId }: TeamScope): Promise<Team> {
+  return onlyRow(await db.query<Team>(SELECT_TEAM, [teamId]));
 }
 
 /** Locks the row, so that the code cannot be renewed before the transaction ends. */
@@ -44,17 +44,16 @@ export async function lockTeamsOfUser(db: Database, userId: string): Promise<str
 }
 
 /** Takes the team's lock until the transaction ends. Undefined when the team is gone. */
-export async function raiseRevision(db: Database, id: string): Promise<number | undefined> {
+export async function raiseRevision({ db, teamId }: TeamScope): Promise<number | undefined> {
   const { rows } = await db.query<{ revision: number }>(
     'UPDATE teams SET revision = revision + 1 WHERE id = $1 RETURNING revision',
-    [id],
+    [teamId],
   );
   return rows[0]?.revision;
 }
 
 export async function updateTeam(
-  db: Database,
-  id: string,
+  { db, teamId }: TeamScope,
   changes: Partial<Pick<Team, 'name' | 'invite_code' | 'owner_id'>>,
 ): Promise<Team> {
   return onlyRow(
@@ -63,11 +62,17 @@ export async function updateTeam(
        SET name = coalesce($2, name), invite_code = coalesce($3, invite_code),
            owner_id = coalesce($4, owner_id)
        WHERE id = $1 RETURNING ${COLUMNS}`,
-      [id, changes.name, changes.invite_code, changes.owner_id],
+      [teamId, changes.name, changes.invite_code, changes.owner_id],
     ),
   );
 }
 
-export async function deleteTeamRow(db: Database, id: string): Promise<void> {
-  await db.query('DELETE FROM teams WHERE id = $1', [id]);
+export async function listTeamIds(db: Database): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>('SELECT id FROM teams');
+  return rows.map((row) => row.id);
+}
+
+/** All the team's rows go with it. */
+export async function deleteTeamRow({ db, teamId }: TeamScope): Promise<void> {
+  await db.query('DELETE FROM teams WHERE id = $1', [teamId]);
 }

@@ -1,29 +1,7 @@
 import type { MediaKey } from './media';
 import type { Database } from './pool';
-import type { TeamScope } from './syncedRows';
 
-/** The teams with an upload or a deleted contact from before this time. */
-export async function listTeamIdsToPurge(db: Database, time: Date): Promise<string[]> {
-  const { rows } = await db.query<{ team_id: string }>(
-    `SELECT team_id FROM media WHERE created_at < $1
-     UNION SELECT team_id FROM contacts WHERE deleted_at < $1`,
-    [time],
-  );
-  return rows.map((row) => row.team_id);
-}
-
-export async function listMediaIdsBefore({ db, teamId }: TeamScope, time: Date): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>(
-    'SELECT id FROM media WHERE team_id = $1 AND created_at < $2',
-    [teamId, time],
-  );
-  return rows.map((row) => row.id);
-}
-
-/**
- * Deletes those of the uploads that no contact, note or page uses. Gives what it deleted, for
- * `removeMediaFiles` once the transaction has committed.
- */
+/** Deletes the rows of those uploads that no contact, note or page uses, and gives them. */
 export async function deleteUnattachedMedia(db: Database, ids: string[]): Promise<MediaKey[]> {
   const { rows } = await db.query<MediaKey>(
     `WITH their_teams AS (SELECT DISTINCT team_id FROM media WHERE id = ANY($1))

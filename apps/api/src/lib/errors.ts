@@ -27,6 +27,9 @@ export const signedOut = () => new ApiError('UNAUTHENTICATED', 'Please sign in a
 
 export const noLongerInTeam = () => new ApiError('REMOVED', 'You are no longer in this team.');
 
+export const teamFull = (plural: string, limit: number) =>
+  new ApiError('CONFLICT', `A team can have up to ${limit} ${plural}. Delete one to add another.`);
+
 export const tooLarge = (what: string, maxBytes: number) =>
   new ApiError('TOO_LARGE', `${what} can be up to ${toMegabytes(maxBytes)} MB.`);
 

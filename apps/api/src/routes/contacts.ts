@@ -1,8 +1,8 @@
 import {
   canManage,
   canWrite,
-  mergeRequestSchema,
   contactEditSchema,
+  mergeRequestSchema,
   newContactSchema,
 } from '@cardhaul/domain';
 import { Router } from 'express';
@@ -14,11 +14,17 @@ import { createContact } from '../services/newContacts';
 import { NO_BODY, handleChange, handleCreate, handlePull } from './recordHandlers';
 
 export function contactsRouter(context: AppContext): Router {
-  return Router()
-    .get('/contacts', handlePull(context, pullContacts))
-    .post('/contacts', handleCreate(context, canWrite, newContactSchema, createContact))
-    .patch('/contacts/:id', handleChange(context, canWrite, contactEditSchema, editContact))
-    .delete('/contacts/:id', handleChange(context, canWrite, NO_BODY, deleteContact))
-    .post('/contacts/:id/merge', handleChange(context, canManage, mergeRequestSchema, mergeContact))
-    .post('/contacts/:id/restore', handleChange(context, canManage, NO_BODY, restoreContact));
+  const router = Router();
+
+  router.get('/contacts', handlePull(context, pullContacts));
+  router.post('/contacts', handleCreate(context, canWrite, newContactSchema, createContact));
+  router.patch('/contacts/:id', handleChange(context, canWrite, contactEditSchema, editContact));
+  router.delete('/contacts/:id', handleChange(context, canWrite, NO_BODY, deleteContact));
+  router.post(
+    '/contacts/:id/merge',
+    handleChange(context, canManage, mergeRequestSchema, mergeContact),
+  );
+  router.post('/contacts/:id/restore', handleChange(context, canManage, NO_BODY, restoreContact));
+
+  return router;
 }

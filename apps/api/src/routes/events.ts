@@ -6,9 +6,12 @@ import { createEvent, deleteEvent, editEvent } from '../services/events';
 import { NO_BODY, handleChange, handleCreate, handlePull } from './recordHandlers';
 
 export function eventsRouter(context: AppContext): Router {
-  return Router()
-    .get('/events', handlePull(context, pullEvents))
-    .post('/events', handleCreate(context, canManage, newEventSchema, createEvent))
-    .patch('/events/:id', handleChange(context, canManage, eventEditSchema, editEvent))
-    .delete('/events/:id', handleChange(context, canManage, NO_BODY, deleteEvent));
+  const router = Router();
+
+  router.get('/events', handlePull(context, pullEvents));
+  router.post('/events', handleCreate(context, canManage, newEventSchema, createEvent));
+  router.patch('/events/:id', handleChange(context, canManage, eventEditSchema, editEvent));
+  router.delete('/events/:id', handleChange(context, canManage, NO_BODY, deleteEvent));
+
+  return router;
 }

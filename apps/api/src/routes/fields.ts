@@ -6,9 +6,15 @@ import { createCustomField, deleteCustomField, editCustomField } from '../servic
 import { NO_BODY, handleChange, handleCreate, handlePull } from './recordHandlers';
 
 export function fieldsRouter(context: AppContext): Router {
-  return Router()
-    .get('/fields', handlePull(context, pullCustomFields))
-    .post('/fields', handleCreate(context, canManage, newCustomFieldSchema, createCustomField))
-    .patch('/fields/:id', handleChange(context, canManage, customFieldEditSchema, editCustomField))
-    .delete('/fields/:id', handleChange(context, canManage, NO_BODY, deleteCustomField));
+  const router = Router();
+
+  router.get('/fields', handlePull(context, pullCustomFields));
+  router.post('/fields', handleCreate(context, canManage, newCustomFieldSchema, createCustomField));
+  router.patch(
+    '/fields/:id',
+    handleChange(context, canManage, customFieldEditSchema, editCustomField),
+  );
+  router.delete('/fields/:id', handleChange(context, canManage, NO_BODY, deleteCustomField));
+
+  return router;
 }

@@ -23,7 +23,7 @@ export function mediaRouter(context: AppContext): Router {
 
   async function requestedMedia(request: Request) {
     const { teamId } = requireMember(request);
-    const media = await findMedia(context.pool, teamId, idSchema.parse(request.params.id));
+    const media = await findMedia({ db: context.pool, teamId }, idSchema.parse(request.params.id));
     if (!media) throw notFound('file');
     return media;
   }

@@ -6,9 +6,12 @@ import { createNote, deleteNote, editNote } from '../services/notes';
 import { NO_BODY, handleChange, handleCreate, handlePull } from './recordHandlers';
 
 export function notesRouter(context: AppContext): Router {
-  return Router()
-    .get('/notes', handlePull(context, pullNotes))
-    .post('/notes', handleCreate(context, canWrite, newNoteSchema, createNote))
-    .patch('/notes/:id', handleChange(context, canWrite, noteEditSchema, editNote))
-    .delete('/notes/:id', handleChange(context, canWrite, NO_BODY, deleteNote));
+  const router = Router();
+
+  router.get('/notes', handlePull(context, pullNotes));
+  router.post('/notes', handleCreate(context, canWrite, newNoteSchema, createNote));
+  router.patch('/notes/:id', handleChange(context, canWrite, noteEditSchema, editNote));
+  router.delete('/notes/:id', handleChange(context, canWrite, NO_BODY, deleteNote));
+
+  return router;
 }

@@ -2,6 +2,7 @@ import { VCARD_TYPE, cardAsContact, joinTeamSchema, mediaUrl, toVCard } from '@c
 import { Router, type ErrorRequestHandler, type Response } from 'express';
 import type { AppContext } from '../context';
 import { ApiError, notFound } from '../lib/errors';
+import { answerNotFound } from '../middleware/errors';
 import { boothPage } from '../pages/boothPage';
 import { cardPage } from '../pages/cardPage';
 import { brandIconPng } from '../pages/images';
@@ -12,6 +13,8 @@ import { getPublishedBooth } from '../services/booths';
 import { getPublishedCard } from '../services/cards';
 import { getPageFile, getPageImage } from '../services/pageFiles';
 import { sendMedia } from './sendMedia';
+
+const PAGE_PATHS = ['/c', '/b', '/join'];
 
 /** Express would take a slash in a title for a folder, and keep only what follows it. */
 const fileName = (title: string, extension: string) =>
@@ -88,7 +91,9 @@ function boothPages(context: AppContext): Router {
 }
 
 const answerUnavailable: ErrorRequestHandler = (error, _request, response, next) => {
-  if (!(error instanceof ApiError && error.code === 'NOT_FOUND')) return next(error);
+  const isMissing = error instanceof ApiError && error.code === 'NOT_FOUND';
+  const isMangledLink = error instanceof URIError;
+  if (!isMissing && !isMangledLink) return next(error);
   response.status(404).type('html').send(UNAVAILABLE_PAGE);
 };
 
@@ -96,7 +101,7 @@ const answerUnavailable: ErrorRequestHandler = (error, _request, response, next)
 export function pagesRouter(context: AppContext): Router {
   const router = Router();
 
-  router.use(['/c', '/b', '/join'], (_request, response, next) => {
+  router.use(PAGE_PATHS, (_request, response, next) => {
     response.set({ 'Content-Security-Policy': CONTENT_SECURITY_POLICY, 'X-Robots-Tag': 'noindex' });
     next();
   });
@@ -114,6 +119,7 @@ export function pagesRouter(context: AppContext): Router {
     response.type('png').send(await brandIconPng());
   });
 
-  router.use(answerUnavailable);
+  router.use(PAGE_PATHS, answerNotFound, answerUnavailable);
+
   return router;
 }

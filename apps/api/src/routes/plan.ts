@@ -10,7 +10,8 @@ export function planRouter(context: AppContext): Router {
   const router = Router();
 
   router.get('/plan', async (request, response) => {
-    response.json(await getPlan(context, context.pool, requireMember(request).teamId));
+    const { teamId } = requireMember(request);
+    response.json(await getPlan(context, { db: context.pool, teamId }));
   });
 
   // Apple's transaction ids are plain numbers, so guessing them is throttled.

@@ -1,9 +1,9 @@
-// Contacts, notes, tasks, tags, events and fields answer in one shape, so they share their handlers.
+// Every collection answers in one shape, so they share their handlers.
 import { idSchema, type Page } from '@cardhaul/domain';
 import type { RequestHandler } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../context';
-import type { TeamScope } from '../db/syncedRows';
+import type { TeamScope } from '../db/pool';
 import { requireMember, requireRole } from '../middleware/role';
 import type { Created } from '../services/edits';
 import { writeAsMember, type MemberWrite, type RoleRule } from '../services/teamWrite';

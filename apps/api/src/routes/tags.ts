@@ -7,9 +7,12 @@ import { NO_BODY, handleChange, handleCreate, handlePull } from './recordHandler
 
 /** Members create tags from the picker; changing one affects everyone, so that is for admins. */
 export function tagsRouter(context: AppContext): Router {
-  return Router()
-    .get('/tags', handlePull(context, pullTags))
-    .post('/tags', handleCreate(context, canWrite, newTagSchema, createTag))
-    .patch('/tags/:id', handleChange(context, canManage, tagEditSchema, editTag))
-    .delete('/tags/:id', handleChange(context, canManage, NO_BODY, deleteTag));
+  const router = Router();
+
+  router.get('/tags', handlePull(context, pullTags));
+  router.post('/tags', handleCreate(context, canWrite, newTagSchema, createTag));
+  router.patch('/tags/:id', handleChange(context, canManage, tagEditSchema, editTag));
+  router.delete('/tags/:id', handleChange(context, canManage, NO_BODY, deleteTag));
+
+  return router;
 }

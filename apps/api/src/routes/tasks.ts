@@ -4,10 +4,15 @@ import type { AppContext } from '../context';
 import { createTask, deleteTask, deliverTasks, editTask } from '../services/tasks';
 import { NO_BODY, handleChange, handleCreate, handlePull } from './recordHandlers';
 
+const newTaskBodySchema = newTaskSchema.partial({ assignee_id: true });
+
 export function tasksRouter(context: AppContext): Router {
-  return Router()
-    .get('/tasks', handlePull(context, deliverTasks))
-    .post('/tasks', handleCreate(context, canWrite, newTaskSchema, createTask))
-    .patch('/tasks/:id', handleChange(context, canWrite, taskEditSchema, editTask))
-    .delete('/tasks/:id', handleChange(context, canWrite, NO_BODY, deleteTask));
+  const router = Router();
+
+  router.get('/tasks', handlePull(context, deliverTasks));
+  router.post('/tasks', handleCreate(context, canWrite, newTaskBodySchema, createTask));
+  router.patch('/tasks/:id', handleChange(context, canWrite, taskEditSchema, editTask));
+  router.delete('/tasks/:id', handleChange(context, canWrite, NO_BODY, deleteTask));
+
+  return router;
 }

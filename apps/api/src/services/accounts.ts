@@ -17,7 +17,7 @@ import { withTeamLock } from './teamWrite';
 export async function getAccount({ pool }: AppContext, userId: string): Promise<Account> {
   const user = await getUser(pool, userId);
   const membership = await findActiveMembership(pool, userId);
-  const team = membership && (await findTeam(pool, membership.team_id));
+  const team = membership && (await findTeam({ db: pool, teamId: membership.team_id }));
   if (membership && team) return { user, team: teamAsSeenBy(membership.role, team), membership };
   return { user, team: null, membership: (await findRemoval(pool, userId)) ?? null };
 }
@@ -26,10 +26,7 @@ export async function getAccount({ pool }: AppContext, userId: string): Promise<
 async function saveUser(db: Database, user: User, now: Date): Promise<void> {
   await updateUser(db, user);
   for (const teamId of await lockTeamsOfUser(db, user.id)) {
-    await withTeamLock({ db, teamId, now }, (write) => {
-      write.changed('members');
-      return updateMembership(write, user.id);
-    });
+    await withTeamLock({ db, teamId, now }, (write) => updateMembership(write, user.id));
   }
 }
 
@@ -45,9 +42,10 @@ export function renameUser(context: AppContext, userId: string, name: string): P
 export async function deleteAccount(context: AppContext, userId: string): Promise<void> {
   const now = context.now();
   const files = await inTransaction(context.pool, async (db) => {
+    // Signing in locks the code and then the user. The other order here could deadlock with it.
+    await deleteCode(db, (await getUser(db, userId)).email);
     const user = await lockUser(db, userId);
     if (!user) throw signedOut();
-    await deleteCode(db, user.email);
     await deleteSessionsOfUser(db, userId);
     await saveUser(db, { ...user, email: '', display_name: '' }, now);
     await deleteRemoval(db, userId);
@@ -55,7 +53,9 @@ export async function deleteAccount(context: AppContext, userId: string): Promis
     const cardPhotos = await removeDigitalCard(db, userId);
     const membership = await findActiveMembership(db, userId);
     if (membership) {
-      await withTeamLock({ db, teamId: membership.team_id, now }, (write) => resign(write, userId));
+      await withTeamLock({ db, teamId: membership.team_id, now }, (write) =>
+        resign(write, userId, membership.role),
+      );
     }
     return cardPhotos;
   });

@@ -4,19 +4,19 @@ import {
   CONTACT_FIELD_LABELS,
   TASK_FIELD_LABELS,
   contactLabel,
+  daySchema,
   formatPhone,
   idSchema,
   memberName,
   timeSchema,
-  daySchema,
+  type LostValue,
 } from '@cardhaul/domain';
-import type { LostValue } from '@cardhaul/domain';
 import { findSurvivors } from '../db/contacts';
 import { findCustomFields } from '../db/customFields';
 import { findEvent } from '../db/events';
 import { findMember } from '../db/memberships';
 import { saveNote } from '../db/notes';
-import type { TeamScope } from '../db/syncedRows';
+import type { TeamScope } from '../db/pool';
 import { findTag } from '../db/tags';
 import type { MemberWrite } from './teamWrite';
 
@@ -49,7 +49,7 @@ async function nameOfRecord(
 ): Promise<string | undefined> {
   if (field === 'event_id') return (await findEvent(scope, id))?.name;
   if (field === 'tag_ids') return (await findTag(scope, id))?.name;
-  if (field === 'assignee_id') return memberName(await findMember(scope.db, scope.teamId, id));
+  if (field === 'assignee_id') return memberName(await findMember(scope, id));
   const [contact] = await findSurvivors(scope, [id]);
   return contact && contactLabel(contact);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mediaIdOf, type BoothEdit, type BoothPage, type Brochure } from '@cardhaul/domain';
 import type { AppContext } from '../context';
 import { findBooth, findPublishedBooth, saveBooth, type BoothRow } from '../db/booths';
-import { findTeam } from '../db/teams';
+import { getTeam } from '../db/teams';
 import { notFound, staleVersion } from '../lib/errors';
 import { requireMedia } from './media';
 import { claimSlug, defaultSlug } from './slugs';
@@ -13,14 +13,14 @@ const withLink = ({ config }: AppContext, booth: BoothRow): BoothPage => ({
   link: `${config.publicUrl}/b/${booth.slug}`,
 });
 
-async function findOrDraftBooth({ db, teamId }: TeamWrite): Promise<BoothRow> {
-  const existing = await findBooth(db, teamId);
+async function findOrDraftBooth(write: TeamWrite): Promise<BoothRow> {
+  const existing = await findBooth(write);
   if (existing) return existing;
 
-  const name = (await findTeam(db, teamId))?.name ?? '';
+  const { name } = await getTeam(write);
   const draft: BoothRow = {
     id: randomUUID(),
-    team_id: teamId,
+    team_id: write.teamId,
     slug: defaultSlug(name),
     company_name: name,
     description: '',
@@ -30,25 +30,25 @@ async function findOrDraftBooth({ db, teamId }: TeamWrite): Promise<BoothRow> {
     published: false,
     version: 1,
   };
-  await claimSlug(db, draft);
-  await saveBooth(db, draft);
+  await claimSlug(write.db, draft);
+  await saveBooth(write.db, draft);
   return draft;
 }
 
 export async function getBooth(context: AppContext, caller: Caller): Promise<BoothPage> {
-  const booth = await findBooth(context.pool, caller.teamId);
+  const booth = await findBooth({ db: context.pool, teamId: caller.teamId });
   return withLink(context, booth ?? (await writeAsMember(context, caller, findOrDraftBooth)));
 }
 
-async function checkImages({ db, teamId }: TeamWrite, booth: BoothRow): Promise<void> {
+async function checkImages(write: TeamWrite, booth: BoothRow): Promise<void> {
   const urls = [booth.logo_url, ...booth.sections.map((section) => section.image_url)];
   for (const url of urls) {
-    if (url) await requireMedia(db, teamId, mediaIdOf(url), 'image');
+    if (url) await requireMedia(write, mediaIdOf(url), 'image');
   }
 }
 
-async function withStoredSize({ db, teamId }: TeamWrite, brochure: Brochure): Promise<Brochure> {
-  const { size_bytes } = await requireMedia(db, teamId, mediaIdOf(brochure.pdf_url), 'pdf');
+async function withStoredSize(write: TeamWrite, brochure: Brochure): Promise<Brochure> {
+  const { size_bytes } = await requireMedia(write, mediaIdOf(brochure.pdf_url), 'pdf');
   return { ...brochure, size_bytes };
 }
 

@@ -4,7 +4,7 @@ import type { AppContext } from '../context';
 import { deleteCard, findCard, findPublishedCard, saveCard, type CardRow } from '../db/cards';
 import type { MediaKey } from '../db/media';
 import type { Database } from '../db/pool';
-import { findTeam } from '../db/teams';
+import { getTeam } from '../db/teams';
 import { deleteUnattachedUploadsOf } from '../db/unattachedMedia';
 import { getUser } from '../db/users';
 import { notFound, staleVersion } from '../lib/errors';
@@ -21,7 +21,7 @@ async function findOrDraftCard({ db, teamId, userId }: MemberWrite): Promise<Car
   const existing = await findCard(db, userId);
   if (existing) return existing;
 
-  const [user, team] = await Promise.all([getUser(db, userId), findTeam(db, teamId)]);
+  const [user, team] = await Promise.all([getUser(db, userId), getTeam({ db, teamId })]);
   const name = user.display_name || user.email.replace(/@.*/, '');
   const draft: CardRow = {
     id: randomUUID(),
@@ -29,7 +29,7 @@ async function findOrDraftCard({ db, teamId, userId }: MemberWrite): Promise<Car
     slug: defaultSlug(name),
     name,
     title: null,
-    company: team?.name ?? null,
+    company: team.name,
     phone: null,
     email: user.email,
     website: null,
@@ -58,8 +58,7 @@ export function editCard(
     if (edit.version !== current.version) throw staleVersion(withLink(context, current));
 
     const card = { ...current, ...edit, version: current.version + 1 };
-    if (edit.photo_url)
-      await requireMedia(write.db, write.teamId, mediaIdOf(edit.photo_url), 'image');
+    if (edit.photo_url) await requireMedia(write, mediaIdOf(edit.photo_url), 'image');
     if (card.slug !== current.slug) await claimSlug(write.db, card);
     await saveCard(write.db, card);
     return withLink(context, card);

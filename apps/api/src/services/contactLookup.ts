@@ -1,6 +1,6 @@
 import { RESTORE_DAYS, type Contact } from '@cardhaul/domain';
 import { findContact, findSurvivors } from '../db/contacts';
-import type { TeamScope } from '../db/syncedRows';
+import type { TeamScope } from '../db/pool';
 import { ApiError, notFound } from '../lib/errors';
 
 /** The contact as it is stored, which may be a tombstone. */

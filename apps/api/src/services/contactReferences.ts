@@ -1,7 +1,7 @@
 import { customValueProblem, type ContactFields, type CustomValue } from '@cardhaul/domain';
 import { findCustomFields } from '../db/customFields';
 import { findEvent } from '../db/events';
-import type { TeamScope } from '../db/syncedRows';
+import type { TeamScope } from '../db/pool';
 import { resolveTagIds } from '../db/tags';
 import { ApiError } from '../lib/errors';
 

@@ -1,8 +1,15 @@
-import { NEEDS_CHOICES, hasChoicesIfNeeded } from '@cardhaul/domain';
-import type { CustomField, CustomFieldEdit, NewCustomField } from '@cardhaul/domain';
+import {
+  LIMITS,
+  NEEDS_CHOICES,
+  hasChoicesIfNeeded,
+  type CustomField,
+  type CustomFieldEdit,
+  type NewCustomField,
+} from '@cardhaul/domain';
 import { removeFromContacts } from '../db/contacts';
 import { findCustomFields, saveCustomField } from '../db/customFields';
-import { ApiError, notFound } from '../lib/errors';
+import { countActive } from '../db/syncedRows';
+import { ApiError, notFound, teamFull } from '../lib/errors';
 import { applyEdit, type Created } from './edits';
 import type { MemberWrite } from './teamWrite';
 
@@ -18,6 +25,9 @@ export async function createCustomField(
 ): Promise<Created<CustomField>> {
   const [existing] = await findCustomFields(write, [input.id]);
   if (existing) return { record: existing, isNew: false };
+  if ((await countActive(write, 'custom_fields')) >= LIMITS.fieldsPerTeam) {
+    throw teamFull('custom fields', LIMITS.fieldsPerTeam);
+  }
   return { record: await saveCustomField(write, { ...input, status: 'active' }), isNew: true };
 }
 

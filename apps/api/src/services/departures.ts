@@ -1,13 +1,14 @@
 // The ways a membership ends: leaving, being removed, and the team being deleted.
-import { foldText, type Member } from '@cardhaul/domain';
+import { foldText, type Member, type Role } from '@cardhaul/domain';
 import type { AppContext } from '../context';
 import { withdrawCards } from '../db/cards';
+import { insertDeletedTeam } from '../db/deletedTeams';
 import { listActiveUserIds, updateMembership } from '../db/memberships';
 import { insertRemovals } from '../db/removals';
+import { giveOpenTasksToOwner } from '../db/tasks';
 import { deleteTeamRow, getTeam } from '../db/teams';
 import { ApiError } from '../lib/errors';
-import { removeTeamFiles } from './mediaFiles';
-import { getMember, giveOpenTasksToOwner } from './members';
+import { removeDeletedTeamFiles } from './orphanedFiles';
 import { replaceInviteCode } from './teams';
 import { writeAsMember, type Caller, type TeamWrite } from './teamWrite';
 
@@ -18,12 +19,10 @@ async function endMembership(
 ) {
   await giveOpenTasksToOwner(write, userId);
   await withdrawCards(write.db, [userId]);
-  write.changed('members');
   return updateMembership(write, userId, { status: 'removed', left_by_choice: byChoice });
 }
 
-export async function resign(write: TeamWrite, userId: string): Promise<void> {
-  const { role } = await getMember(write, userId);
+export async function resign(write: TeamWrite, userId: string, role: Role): Promise<void> {
   if (role === 'owner') {
     throw new ApiError('CONFLICT', 'You own this team. Transfer it or delete it first.');
   }
@@ -31,23 +30,13 @@ export async function resign(write: TeamWrite, userId: string): Promise<void> {
 }
 
 export function leaveTeam(context: AppContext, caller: Caller): Promise<void> {
-  return writeAsMember(context, caller, (write) => resign(write, write.userId));
+  return writeAsMember(context, caller, (write) => resign(write, write.userId, write.role));
 }
 
-export function removeMember(context: AppContext, caller: Caller, userId: string): Promise<Member> {
-  return writeAsMember(context, caller, async (write) => {
-    const member = await getMember(write, userId);
-    if (write.isRepeat || member.status === 'removed') return member;
-    if (member.role === 'owner') throw new ApiError('FORBIDDEN', "The owner can't be removed.");
-
-    if (member.status === 'invited') {
-      write.changed('members');
-      return updateMembership(write, userId, { status: 'removed', left_by_choice: false });
-    }
-    await insertRemovals(write.db, write.teamId, [userId]);
-    await replaceInviteCode(write);
-    return endMembership(write, userId, { byChoice: false });
-  });
+export async function expel(write: TeamWrite, userId: string): Promise<Member> {
+  await insertRemovals(write, [userId]);
+  await replaceInviteCode(write);
+  return endMembership(write, userId, { byChoice: false });
 }
 
 // A phone's keyboard changes case and curls quotes by itself.
@@ -58,16 +47,17 @@ export async function deleteTeam(
   caller: Caller,
   typedName: string,
 ): Promise<void> {
-  await writeAsMember(context, caller, async ({ db, teamId, changed }) => {
-    const { name } = await getTeam(db, teamId);
+  await writeAsMember(context, caller, async (write) => {
+    const { name } = await getTeam(write);
     if (asTyped(typedName) !== asTyped(name)) {
       throw new ApiError('INVALID', "That isn't the team's name.");
     }
-    const userIds = await listActiveUserIds(db, teamId);
-    await insertRemovals(db, teamId, userIds);
-    await withdrawCards(db, userIds);
-    await deleteTeamRow(db, teamId);
-    changed('members', 'team');
+    const userIds = await listActiveUserIds(write);
+    await insertRemovals(write, userIds);
+    await withdrawCards(write.db, userIds);
+    await deleteTeamRow(write);
+    await insertDeletedTeam(write);
+    write.changed('members', 'team');
   });
-  await removeTeamFiles(context.config, caller.teamId);
+  await removeDeletedTeamFiles(context, caller.teamId);
 }

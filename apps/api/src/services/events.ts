@@ -1,8 +1,15 @@
-import { ENDS_BEFORE_START, hasDatesInOrder } from '@cardhaul/domain';
-import type { EventEdit, NewEvent, TeamEvent } from '@cardhaul/domain';
+import {
+  ENDS_BEFORE_START,
+  LIMITS,
+  hasDatesInOrder,
+  type EventEdit,
+  type NewEvent,
+  type TeamEvent,
+} from '@cardhaul/domain';
 import { removeFromContacts } from '../db/contacts';
 import { findEvent, saveEvent } from '../db/events';
-import { ApiError, notFound } from '../lib/errors';
+import { countActive } from '../db/syncedRows';
+import { ApiError, notFound, teamFull } from '../lib/errors';
 import { applyEdit, type Created } from './edits';
 import type { MemberWrite } from './teamWrite';
 
@@ -18,6 +25,9 @@ export async function createEvent(
 ): Promise<Created<TeamEvent>> {
   const existing = await findEvent(write, input.id);
   if (existing) return { record: existing, isNew: false };
+  if ((await countActive(write, 'events')) >= LIMITS.eventsPerTeam) {
+    throw teamFull('events', LIMITS.eventsPerTeam);
+  }
   return { record: await saveEvent(write, { ...input, status: 'active' }), isNew: true };
 }
 

@@ -4,7 +4,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import type { Config } from '../config';
 import type { AppContext } from '../context';
 import { findMedia, insertMedia, type Media, type MediaKind } from '../db/media';
-import type { Database } from '../db/pool';
+import type { TeamScope } from '../db/pool';
 import { ApiError, tooLarge } from '../lib/errors';
 import { IMAGE_TYPES, prepareImage, type PreparedImage } from './images';
 import { mediaPath, removeMediaFiles, thumbnailPath, writeMediaFile } from './mediaFiles';
@@ -80,7 +80,7 @@ export async function saveUpload(
 ): Promise<StoredMedia & { isNew: boolean }> {
   const file = await prepareFile(bytes);
   return writeAsMember(context, caller, async (write) => {
-    const isNew = !(await findMedia(write.db, write.teamId, id));
+    const isNew = !(await findMedia(write, id));
     if (isNew) await storeFile(context.config, write, id, file);
     return { id, url: mediaUrl(id), isNew };
   });
@@ -93,12 +93,11 @@ const isOfKind = <Kind extends MediaKind>(
 
 /** The file that a record wants to attach. Another team's file is as missing as one never sent. */
 export async function requireMedia<Kind extends MediaKind>(
-  db: Database,
-  teamId: string,
+  scope: TeamScope,
   id: string,
   kind: Kind,
 ): Promise<Media & { kind: Kind }> {
-  const media = await findMedia(db, teamId, id);
+  const media = await findMedia(scope, id);
   if (!media) throw new ApiError('MEDIA_MISSING', 'That file has not been uploaded yet.');
   if (!isOfKind(media, kind)) {
     throw new ApiError('UNSUPPORTED_TYPE', `That file is not ${KIND_NAMES[kind]}.`);

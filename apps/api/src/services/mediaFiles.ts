@@ -1,11 +1,14 @@
 // The media folder holds one folder a team, and in it each file under its id.
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { access, constants, mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { MediaKey } from '../db/media';
 import { messageOf } from '../lib/errors';
 
 type Folder = { mediaDir: string };
+
+const THUMBNAIL_ENDING = '-thumbnail';
 
 const incomingFolder = ({ mediaDir }: Folder) => path.join(mediaDir, 'incoming');
 const teamFolder = ({ mediaDir }: Folder, teamId: string) => path.join(mediaDir, teamId);
@@ -14,7 +17,7 @@ export const mediaPath = (folder: Folder, media: MediaKey) =>
   path.join(teamFolder(folder, media.team_id), media.id);
 
 export const thumbnailPath = (folder: Folder, media: MediaKey) =>
-  `${mediaPath(folder, media)}-thumbnail`;
+  mediaPath(folder, media) + THUMBNAIL_ENDING;
 
 export async function prepareMediaFolder(folder: Folder): Promise<void> {
   try {
@@ -54,7 +57,16 @@ export async function removeMediaFiles(folder: Folder, removed: MediaKey[]): Pro
   }
 }
 
-export const removeTeamFiles = (folder: Folder, teamId: string) =>
+export async function removeTeamFilesExcept(folder: Folder, teamId: string, keptIds: string[]) {
+  const teamPath = teamFolder(folder, teamId);
+  if (!existsSync(teamPath)) return;
+  const kept = new Set(keptIds.flatMap((id) => [id, id + THUMBNAIL_ENDING]));
+  for (const name of await readdir(teamPath)) {
+    if (!kept.has(name)) await rm(path.join(teamPath, name), { force: true });
+  }
+}
+
+export const removeTeamFolder = (folder: Folder, teamId: string) =>
   rm(teamFolder(folder, teamId), { recursive: true, force: true });
 
 /** Clears what a killed process left half written. Each name starts with the time it was begun. */

@@ -1,20 +1,25 @@
 import { canWrite, type Member, type MemberEdit, type Team } from '@cardhaul/domain';
 import type { AppContext } from '../context';
 import { findMember, updateMembership } from '../db/memberships';
-import { handOverOpenTasks } from '../db/tasks';
-import { getTeam, updateTeam } from '../db/teams';
+import { giveOpenTasksToOwner } from '../db/tasks';
+import { updateTeam } from '../db/teams';
 import { ApiError, notFound, staleVersion } from '../lib/errors';
-import { writeAsMember, type Caller, type TeamWrite } from './teamWrite';
+import { expel } from './departures';
+import { writeAsMember, type Caller, type MemberWrite } from './teamWrite';
 
-export async function getMember({ db, teamId }: TeamWrite, userId: string): Promise<Member> {
-  const member = await findMember(db, teamId, userId);
+async function requireTeammate(write: MemberWrite, userId: string): Promise<Member> {
+  const member = await findMember(write, userId);
   if (!member) throw notFound('member');
   return member;
 }
 
-export async function giveOpenTasksToOwner(write: TeamWrite, userId: string): Promise<void> {
-  const { owner_id } = await getTeam(write.db, write.teamId);
-  await handOverOpenTasks(write, userId, owner_id);
+/** For someone who was invited again, this takes the invitation back. */
+export async function removeMember(write: MemberWrite, userId: string): Promise<Member> {
+  const member = await requireTeammate(write, userId);
+  if (write.isRepeat || member.status === 'removed') return member;
+  if (member.role === 'owner') throw new ApiError('FORBIDDEN', "The owner can't be removed.");
+  if (member.status === 'active') return expel(write, userId);
+  return updateMembership(write, userId, { status: 'removed', left_by_choice: false });
 }
 
 function checkEdit(member: Member, { role, status }: MemberEdit): void {
@@ -23,26 +28,31 @@ function checkEdit(member: Member, { role, status }: MemberEdit): void {
   }
   if (member.email === '') throw new ApiError('CONFLICT', 'That account has been deleted.');
   const isActive = member.status === 'active';
-  if (role && !isActive) throw new ApiError('CONFLICT', 'That person is no longer in the team.');
-  if (status && isActive) throw new ApiError('CONFLICT', 'That person is already in the team.');
+  if (isActive && status === 'invited') {
+    throw new ApiError('CONFLICT', 'That person is already in the team.');
+  }
+  const changesRole = role !== undefined && role !== member.role;
+  if (!isActive && (changesRole || status === 'active')) {
+    throw new ApiError(
+      'CONFLICT',
+      'That person is no longer in the team. Invite them to join again.',
+    );
+  }
 }
 
-export function editMember(
-  context: AppContext,
-  caller: Caller,
+export async function editMember(
+  write: MemberWrite,
   userId: string,
   edit: MemberEdit,
 ): Promise<Member> {
-  return writeAsMember(context, caller, async (write) => {
-    const member = await getMember(write, userId);
-    if (write.isRepeat) return member;
-    checkEdit(member, edit);
-    if (edit.version !== member.version) throw staleVersion(member);
+  const member = await requireTeammate(write, userId);
+  if (write.isRepeat) return member;
+  checkEdit(member, edit);
+  if (edit.version !== member.version) throw staleVersion(member);
+  if (edit.status === 'removed') return removeMember(write, userId);
 
-    if (edit.role && !canWrite(edit.role)) await giveOpenTasksToOwner(write, userId);
-    write.changed('members');
-    return updateMembership(write, userId, { role: edit.role, status: edit.status });
-  });
+  if (edit.role && !canWrite(edit.role)) await giveOpenTasksToOwner(write, userId);
+  return updateMembership(write, userId, { role: edit.role, status: edit.status });
 }
 
 /** The former owner stays on as an admin. */
@@ -52,13 +62,13 @@ export function transferOwnership(
   newOwnerId: string,
 ): Promise<Team> {
   return writeAsMember(context, caller, async (write) => {
-    const newOwner = await getMember(write, newOwnerId);
+    const newOwner = await requireTeammate(write, newOwnerId);
     if (newOwner.status !== 'active' || newOwner.role === 'owner') {
       throw new ApiError('CONFLICT', 'Choose someone else who is in the team.');
     }
     await updateMembership(write, write.userId, { role: 'admin' });
     await updateMembership(write, newOwnerId, { role: 'owner' });
-    write.changed('members', 'team');
-    return updateTeam(write.db, write.teamId, { owner_id: newOwnerId });
+    write.changed('team');
+    return updateTeam(write, { owner_id: newOwnerId });
   });
 }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   EMPTY_CONTACT_FIELDS,
+  LIMITS,
   mergeContactFields,
   unique,
   uniqueBy,
@@ -43,8 +44,13 @@ async function unitedDistinctions(write: MemberWrite, survivor: Contact, loser: 
     ...loser.distinct_from,
     ...namingLoser.map(({ id }) => id),
   ];
-  return unique(ids).filter((id) => id !== survivor.id && id !== loser.id);
+  return unique(ids)
+    .filter((id) => id !== survivor.id && id !== loser.id)
+    .slice(-LIMITS.lookAlikes);
 }
+
+const unitedPhotos = (survivor: Contact, loser: ContactDraft) =>
+  uniqueBy([...survivor.images, ...loser.images], ({ id }) => id).slice(-LIMITS.photosPerContact);
 
 /** Gives the survivor all that the loser has. The loser may be a contact that was never stored. */
 export async function foldInto(write: MemberWrite, survivor: Contact, loser: ContactDraft) {
@@ -56,7 +62,7 @@ export async function foldInto(write: MemberWrite, survivor: Contact, loser: Con
   return {
     survivor: await saveContact(write, {
       ...withChanges(survivor, differences(survivor, fields), write.now.toISOString()),
-      images: uniqueBy([...survivor.images, ...loser.images], (image) => image.id),
+      images: unitedPhotos(survivor, loser),
       distinct_from: await unitedDistinctions(write, survivor, loser),
     }),
     loser: await saveContact(write, {

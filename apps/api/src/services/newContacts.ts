@@ -4,8 +4,10 @@ import {
   findMatches,
   isDuplicate,
   mediaUrl,
+  type CardImage,
+  type Contact,
+  type NewContact,
 } from '@cardhaul/domain';
-import type { CardImage, Contact, NewContact } from '@cardhaul/domain';
 import {
   findContact,
   findLookAlikes,
@@ -20,10 +22,10 @@ import { foldInto } from './merging';
 import type { MemberWrite } from './teamWrite';
 
 async function cardImage(
-  { db, teamId }: MemberWrite,
+  write: MemberWrite,
   { id, side }: Pick<CardImage, 'id' | 'side'>,
 ): Promise<CardImage> {
-  const { width, height } = await requireMedia(db, teamId, id, 'image');
+  const { width, height } = await requireMedia(write, id, 'image');
   return { id, side, blob_url: mediaUrl(id), width, height };
 }
 

@@ -20,7 +20,7 @@ export async function createNote(write: MemberWrite, input: NewNote): Promise<Cr
 
   const contact = await requireSurvivor(write, input.contact_id);
   if (input.kind === 'voice') {
-    await requireMedia(write.db, write.teamId, mediaIdOf(input.audio_url), 'audio');
+    await requireMedia(write, mediaIdOf(input.audio_url), 'audio');
   }
   const record = await saveNote(write, {
     ...NO_CONTENT,

@@ -1,25 +1,23 @@
 import { FREE_PLAN, isUsedUp, type Plan } from '@cardhaul/domain';
 import type { AppContext } from '../context';
-import { countActiveMembers } from '../db/memberships';
-import type { Database } from '../db/pool';
+import type { TeamScope } from '../db/pool';
 import { findCurrentPurchase } from '../db/purchases';
 import { countScansSince } from '../db/scans';
+import { countActive } from '../db/syncedRows';
 import { ApiError } from '../lib/errors';
 
-type PlanContext = Pick<AppContext, 'stores' | 'now'>;
-
-const hasPlansToSell = ({ stores }: PlanContext) => Object.keys(stores).length > 0;
+const hasPlansToSell = ({ stores }: AppContext) => Object.keys(stores).length > 0;
 
 /** In UTC, so that every server process and teammate agrees on when a month turns. */
 const monthStart = (now: Date, monthsAhead = 0) =>
   new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + monthsAhead));
 
-export async function getPlan(context: PlanContext, db: Database, teamId: string): Promise<Plan> {
+export async function getPlan(context: AppContext, scope: TeamScope): Promise<Plan> {
   const now = context.now();
   const [subscription, members, cardReads] = await Promise.all([
-    findCurrentPurchase(db, teamId, now),
-    countActiveMembers(db, teamId),
-    countScansSince(db, teamId, monthStart(now)),
+    findCurrentPurchase(scope, now),
+    countActive(scope, 'memberships'),
+    countScansSince(scope, monthStart(now)),
   ]);
   const unpaidName = hasPlansToSell(context) ? 'free' : 'unlimited';
   const name = subscription ? 'pro' : unpaidName;
@@ -33,9 +31,9 @@ export async function getPlan(context: PlanContext, db: Database, teamId: string
   };
 }
 
-export async function checkRoomForMember(context: PlanContext, db: Database, teamId: string) {
+export async function checkRoomForMember(context: AppContext, scope: TeamScope) {
   if (!hasPlansToSell(context)) return;
-  const { members } = await getPlan(context, db, teamId);
+  const { members } = await getPlan(context, scope);
   if (isUsedUp(members)) {
     throw new ApiError(
       'PLAN_LIMIT',
@@ -44,9 +42,9 @@ export async function checkRoomForMember(context: PlanContext, db: Database, tea
   }
 }
 
-export async function checkReadsLeft(context: PlanContext, db: Database, teamId: string) {
+export async function checkReadsLeft(context: AppContext, scope: TeamScope) {
   if (!hasPlansToSell(context)) return;
-  const { card_reads } = await getPlan(context, db, teamId);
+  const { card_reads } = await getPlan(context, scope);
   if (isUsedUp(card_reads)) {
     throw new ApiError(
       'PLAN_LIMIT',

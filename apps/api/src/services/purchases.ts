@@ -79,7 +79,7 @@ export async function redeemReceipt(
   await subscription
     .acknowledge?.()
     .catch((err: unknown) => context.logger.warn({ err }, 'Could not acknowledge a purchase yet'));
-  return getPlan(context, context.pool, caller.teamId);
+  return getPlan(context, { db: context.pool, teamId: caller.teamId });
 }
 
 export async function recheckPurchase(context: AppContext, purchase: Purchase): Promise<void> {

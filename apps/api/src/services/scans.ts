@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { mediaUrl, type CardImage, type Extraction } from '@cardhaul/domain';
 import type { AppContext } from '../context';
-import type { Database } from '../db/pool';
-import { findExtraction, insertExtraction, wasScanRead, type ScanKey } from '../db/scans';
+import type { TeamScope } from '../db/pool';
+import { countExtractions, findExtraction, insertExtraction } from '../db/scans';
 import { ApiError } from '../lib/errors';
 import { sha256 } from '../lib/hash';
 import type { CardPhoto, CardToRead, ReadCard } from '../reader/card';
@@ -13,6 +13,9 @@ import { checkReadsLeft } from './plans';
 import { writeAsMember, type Caller } from './teamWrite';
 
 const BUSY_RETRY_SECONDS = 2;
+
+// Only a scan's first reading counts against the plan, so one id must not serve for every card.
+const READINGS_PER_SCAN = 10;
 
 const WHY_UNREADABLE: Record<Exclude<ReaderFailure, 'busy'>, string> = {
   'no-text': 'No text was found in the photo.',
@@ -49,6 +52,14 @@ async function preparePhoto({ side, jpeg, width, height }: CardPhoto) {
 const hashAdditions = ({ back, code }: CardToRead) =>
   sha256(JSON.stringify([back && sha256(back), code]));
 
+async function checkMayRead(context: AppContext, scope: TeamScope, scanId: string): Promise<void> {
+  const readings = await countExtractions(scope, scanId);
+  if (readings === 0) await checkReadsLeft(context, scope);
+  if (readings >= READINGS_PER_SCAN) {
+    throw new ApiError('UNREADABLE', `This scan has already been read ${readings} times.`);
+  }
+}
+
 /** Reads a card and stores its photos. However often a scan is sent, it counts as one read. */
 export async function extractScan(
   context: AppContext,
@@ -56,9 +67,11 @@ export async function extractScan(
   scanId: string,
   card: CardToRead,
 ): Promise<Extraction> {
-  const key = { teamId: caller.teamId, scanId, additionsHash: hashAdditions(card) };
-  const stored = await findStoredOrCheckPlan(context, context.pool, key);
+  const scope = { db: context.pool, teamId: caller.teamId };
+  const key = { scanId, additionsHash: hashAdditions(card) };
+  const stored = await findExtraction(scope, key);
   if (stored) return stored;
+  await checkMayRead(context, scope, scanId);
 
   const { photos, ...reading } = await readCard(context, card);
   const prepared = await Promise.all(photos.map(preparePhoto));
@@ -66,17 +79,12 @@ export async function extractScan(
 
   return writeAsMember(context, caller, async (write) => {
     // While the card was read, it may have been sent again, or others may have used up the plan.
-    const storedMeanwhile = await findStoredOrCheckPlan(context, write.db, key);
+    const storedMeanwhile = await findExtraction(write, key);
     if (storedMeanwhile) return storedMeanwhile;
+    await checkMayRead(context, write, scanId);
 
     for (const { image, file } of prepared) await storeFile(context.config, write, image.id, file);
-    await insertExtraction(write.db, key, extraction, write.now);
+    await insertExtraction(write, key, extraction, write.now);
     return extraction;
   });
-}
-
-async function findStoredOrCheckPlan(context: AppContext, db: Database, key: ScanKey) {
-  if (await wasScanRead(db, key)) return findExtraction(db, key);
-  await checkReadsLeft(context, db, key.teamId);
-  return undefined;
 }

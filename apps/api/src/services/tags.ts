@@ -1,7 +1,8 @@
-import type { NewTag, Tag, TagEdit } from '@cardhaul/domain';
+import { LIMITS, type NewTag, type Tag, type TagEdit } from '@cardhaul/domain';
 import { removeFromContacts } from '../db/contacts';
 import { findTag, findTagByName, saveTag } from '../db/tags';
-import { ApiError, notFound, staleVersion } from '../lib/errors';
+import { countActive } from '../db/syncedRows';
+import { ApiError, notFound, staleVersion, teamFull } from '../lib/errors';
 import { applyEdit, type Created } from './edits';
 import type { MemberWrite } from './teamWrite';
 
@@ -17,6 +18,9 @@ export async function createTag(write: MemberWrite, input: NewTag): Promise<Crea
   if (existing) return { record: existing, isNew: false };
 
   const namesake = await findTagByName(write, input.name);
+  if (!namesake && (await countActive(write, 'tags')) >= LIMITS.tagsPerTeam) {
+    throw teamFull('tags', LIMITS.tagsPerTeam);
+  }
   const record = await saveTag(write, {
     ...input,
     status: namesake ? 'merged' : 'active',

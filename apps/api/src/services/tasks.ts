@@ -7,8 +7,9 @@ import {
   type TaskEdit,
 } from '@cardhaul/domain';
 import { findMember } from '../db/memberships';
+import type { TeamScope } from '../db/pool';
 import { settleReminders } from '../db/reminders';
-import type { Draft, TeamScope } from '../db/syncedRows';
+import type { Draft } from '../db/syncedRows';
 import {
   deleteOpenTasksOfContact,
   deleteTaskForGood,
@@ -17,7 +18,7 @@ import {
   restoreTasksOfContact,
   saveTask,
 } from '../db/tasks';
-import { findTeam } from '../db/teams';
+import { getTeam } from '../db/teams';
 import { ApiError, notFound } from '../lib/errors';
 import { noteLostValues } from './automaticNotes';
 import { requireSurvivor } from './contactLookup';
@@ -52,10 +53,9 @@ async function resolveAssignee(
   id: string,
   mayHaveWaited: boolean,
 ): Promise<string> {
-  const member = await findMember(write.db, write.teamId, id);
+  const member = await findMember(write, id);
   if (member?.status === 'active' && canWrite(member.role)) return id;
-  const team = member && mayHaveWaited && (await findTeam(write.db, write.teamId));
-  if (team) return team.owner_id;
+  if (member && mayHaveWaited) return (await getTeam(write)).owner_id;
   throw new ApiError('INVALID', "Assign the task to someone in the team who isn't a viewer.");
 }
 
@@ -70,15 +70,20 @@ async function saveWithContact(write: MemberWrite, draft: Draft<Task>): Promise<
   return requireTask(write, task.id);
 }
 
-export async function createTask(write: MemberWrite, input: NewTask): Promise<Created<Task>> {
+/** A task that names no assignee is its maker's. */
+export async function createTask(
+  write: MemberWrite,
+  input: Omit<NewTask, 'assignee_id'> & { assignee_id?: string },
+): Promise<Created<Task>> {
   const existing = await findTask(write, input.id);
   if (existing) return { record: existing, isNew: false };
 
   const created_at = phoneTime(write, input.created_at);
   if (input.due_at < created_at) throw new ApiError('INVALID', DUE_IN_PAST);
+  const mayHaveWaited = input.created_at !== undefined;
   const record = await saveWithContact(write, {
     ...input,
-    assignee_id: await resolveAssignee(write, input.assignee_id, input.created_at !== undefined),
+    assignee_id: await resolveAssignee(write, input.assignee_id ?? write.userId, mayHaveWaited),
     creator_id: write.userId,
     status: 'open',
     done_at: null,

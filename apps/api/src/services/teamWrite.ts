@@ -3,7 +3,7 @@ import type { AppContext } from '../context';
 import { announce, type ChangeName } from '../db/announcements';
 import { claimIdempotencyKey } from '../db/idempotencyKeys';
 import { findActiveMembership } from '../db/memberships';
-import { inTransaction, type Database } from '../db/pool';
+import { inTransaction, type TeamScope } from '../db/pool';
 import { raiseRevision } from '../db/teams';
 import { ApiError, noLongerInTeam } from '../lib/errors';
 
@@ -20,9 +20,7 @@ export type Caller = {
 };
 
 /** A transaction that holds a team's lock. Every row that it changes takes its `revision`. */
-export type TeamWrite = {
-  db: Database;
-  teamId: string;
+export type TeamWrite = TeamScope & {
   revision: number;
   now: Date;
   /** Names what the team's phones are told to pull after the commit. */
@@ -48,10 +46,10 @@ export function checkRole(role: Role, allows: RoleRule): void {
  * take turns, their revisions are in commit order, and each sees all that came before it.
  */
 export async function withTeamLock<Result>(
-  { db, teamId, now }: { db: Database; teamId: string; now: Date },
+  { db, teamId, now }: TeamScope & { now: Date },
   work: (write: TeamWrite) => Promise<Result>,
 ): Promise<Result> {
-  const revision = await raiseRevision(db, teamId);
+  const revision = await raiseRevision({ db, teamId });
   if (revision === undefined) throw noLongerInTeam();
   const names = new Set<ChangeName>();
   const changed = (...more: ChangeName[]) => more.forEach((name) => names.add(name));
@@ -80,7 +78,7 @@ export function writeAsMember<Result>(
   return writeTeam(context, teamId, async (write) => {
     const [membership, isFirst] = await Promise.all([
       findActiveMembership(write.db, userId),
-      idempotencyKey ? claimIdempotencyKey(write.db, teamId, idempotencyKey, write.now) : true,
+      idempotencyKey ? claimIdempotencyKey(write, idempotencyKey, write.now) : true,
     ]);
     if (membership?.team_id !== teamId) throw noLongerInTeam();
     if (allows) checkRole(membership.role, allows);

@@ -32,7 +32,6 @@ async function requireNoTeam(db: Database, userId: string): Promise<void> {
 async function admit(write: TeamWrite, userId: string, role: Role): Promise<void> {
   await activateMembership(write, userId, role);
   await deleteRemoval(write.db, userId);
-  write.changed('members');
 }
 
 export function createTeam(context: AppContext, userId: string, name: string): Promise<Team> {
@@ -59,33 +58,32 @@ export function joinTeam(context: AppContext, userId: string, inviteCode: string
     if (!team) {
       throw new ApiError('NOT_FOUND', 'No team has that invite code. Ask for the latest one.');
     }
-    if (await needsReadmission(db, team.id, userId)) {
+    const scope = { db, teamId: team.id };
+    if (await needsReadmission(scope, userId)) {
       const message = 'You were removed from this team. Ask an admin to invite you again.';
       throw new ApiError('REMOVED', message);
     }
-    await checkRoomForMember(context, db, team.id);
-    await withTeamLock({ db, teamId: team.id, now: context.now() }, (write) =>
-      admit(write, userId, 'member'),
-    );
+    await checkRoomForMember(context, scope);
+    await withTeamLock({ ...scope, now: context.now() }, (write) => admit(write, userId, 'member'));
     return teamAsSeenBy('member', team);
   });
 }
 
 export function renameTeam(context: AppContext, caller: Caller, name: string): Promise<Team> {
-  return writeAsMember(context, caller, ({ db, teamId, isRepeat, changed }) => {
-    if (isRepeat) return getTeam(db, teamId);
-    changed('team');
-    return updateTeam(db, teamId, { name });
+  return writeAsMember(context, caller, (write) => {
+    if (write.isRepeat) return getTeam(write);
+    write.changed('team');
+    return updateTeam(write, { name });
   });
 }
 
-export function replaceInviteCode({ db, teamId, changed }: TeamWrite): Promise<Team> {
-  changed('team');
-  return updateTeam(db, teamId, { invite_code: createInviteCode() });
+export function replaceInviteCode(write: TeamWrite): Promise<Team> {
+  write.changed('team');
+  return updateTeam(write, { invite_code: createInviteCode() });
 }
 
 export function renewInviteCode(context: AppContext, caller: Caller): Promise<Team> {
   return writeAsMember(context, caller, (write) =>
-    write.isRepeat ? getTeam(write.db, write.teamId) : replaceInviteCode(write),
+    write.isRepeat ? getTeam(write) : replaceInviteCode(write),
   );
 }

@@ -52,17 +52,21 @@ function signRequest({ bundleId, issuerId, keyId, privateKey }: AppStoreSettings
 
 /** "Get All Subscription Statuses": the latest transaction of each subscription of that customer. */
 async function fetchLastTransactions(settings: AppStoreSettings, transactionId: string) {
+  let unauthorised: Response | undefined;
   for (const apiUrl of settings.apiUrls) {
     const response = await callStore(
       `${apiUrl}/inApps/v1/subscriptions/${encodeURIComponent(transactionId)}`,
       { headers: { authorization: `Bearer ${await signRequest(settings)}` } },
     );
-    const isUnknownHere = response.status === 400 || response.status === 404;
-    if (isUnknownHere) continue;
+    // Production answers 401 until the app's first release; App Review buys in the sandbox.
+    if (response.status === 401) unauthorised = response;
+    if ([400, 401, 404].includes(response.status)) continue;
     requireSuccess(response, 'The App Store');
     const groups = statusesSchema.parse(await response.json()).data;
     return groups.flatMap((group) => group.lastTransactions);
   }
+  // A host that would not look may hold the purchase, which must not end as if it were unknown.
+  if (unauthorised) requireSuccess(unauthorised, 'The App Store');
   return [];
 }
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, it } from 'node:test';
 import { COLLECTIONS } from '@cardhaul/domain';
-import { cannedPhoto } from '../support/cannedPhoto';
+import { BLANK_PHOTO, cannedPhoto } from '../support/cannedPhoto';
+import { editPage, uploaded } from '../support/pages';
 import {
   ANN,
   addAnn,
@@ -23,6 +24,7 @@ import {
   uploadPhoto,
   uploadRecording,
 } from '../support/records';
+import { assertRefused } from '../support/refusals';
 import { useTestApi } from '../support/testApi';
 
 const api = useTestApi();
@@ -30,8 +32,8 @@ const api = useTestApi();
 let us, them, theirs;
 
 beforeEach(async () => {
-  us = (await api.createTeam({ roles: [] })).owner;
-  them = (await api.createTeam({ roles: [] })).owner;
+  us = await api.createOwner();
+  them = await api.createOwner();
   const contact = await addAnn(them);
   theirs = {
     contacts: contact,
@@ -148,6 +150,12 @@ describe("another team's upload", () => {
 
     await us.patch('/card', { version: card.body.version, photo_url: url }).expect(422);
     await us.patch('/booth', { version: booth.body.version, logo_url: url }).expect(422);
+  });
+
+  it("cannot be put on a booth page's item", async () => {
+    const item = { type: 'product', title: 'Anvil', image_url: await uploaded(them, BLANK_PHOTO) };
+
+    assertRefused(await editPage(us, '/booth', { sections: [item] }), 422, 'MEDIA_MISSING');
   });
 
   it("is not what we get by repeating their scan's id", async () => {

@@ -1,8 +1,9 @@
 // Every route of the API: what each kind of caller gets, and a request that is right in all else.
 import { randomUUID } from 'node:crypto';
-import { writeBrochure } from '../../dev/demoFiles';
+import { mediaIdOf } from '@cardhaul/domain';
 import { BRAND_ICON_PATH } from '../../src/pages/layout';
 import { BLANK_PHOTO, cannedPhoto } from '../support/cannedPhoto';
+import { editPage, publishFullBooth, publishPage, uploaded } from '../support/pages';
 import { newEmail } from '../support/people';
 import {
   addContact,
@@ -84,37 +85,21 @@ function collectionRoutes([name, { create, change, add }]) {
 
 const sending = (body) => () => ({ body });
 
-async function currentVersion(person, path) {
-  return (await person.get(path)).body.version ?? 0;
-}
-
-const editing = (path, fields) => async (_team, caller) => ({
-  body: { version: await currentVersion(caller, path), ...fields },
+const editing = (path, changes) => (_team, caller) => ({
+  send: () => editPage(caller, path, changes),
 });
 
-async function publish(owner, path, fields) {
-  const version = await currentVersion(owner, path);
-  return (await owner.patch(path, { version, published: true, ...fields }).expect(200)).body.slug;
-}
-
-async function publishedCard({ owner }) {
-  const { id } = await uploadPhoto(owner);
-  return { slug: await publish(owner, '/card', { photo_url: `/media/${id}` }) };
-}
+const publishedCard = async ({ owner }) =>
+  publishPage(owner, '/card', { photo_url: await uploaded(owner, BLANK_PHOTO) });
 
 async function publishedBooth({ owner }) {
-  const { id } = await uploadPhoto(owner);
-  const item = { type: 'product', title: 'Arm', text: '', image_url: `/media/${id}` };
-  return {
-    id,
-    slug: await publish(owner, '/booth', { logo_url: item.image_url, sections: [item] }),
-  };
+  const { slug, logo_url } = await publishFullBooth(owner);
+  return { slug, id: mediaIdOf(logo_url) };
 }
 
 async function publishedBrochure({ owner }) {
-  const { id, url } = (await owner.upload(writeBrochure('Prices'))).body;
-  const brochures = [{ title: 'Prices', pdf_url: url, size_bytes: 1 }];
-  return { id, slug: await publish(owner, '/booth', { brochures }) };
+  const { slug, brochures } = await publishFullBooth(owner);
+  return { slug, id: mediaIdOf(brochures[0].pdf_url) };
 }
 
 async function mailedCode({ owner, mailbox }) {

@@ -1,42 +1,24 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { describe, it } from 'node:test';
 import { memberName } from '@cardhaul/domain';
+import { lockUser } from '../../src/db/users';
 import { BLANK_PHOTO, cannedPhoto } from '../support/cannedPhoto';
+import { sendWhileLocked, tablesThatMention } from '../support/database';
+import { publishPage } from '../support/pages';
+import { addAnn, addNote, addTask, pullOne } from '../support/records';
 import { assertRefused } from '../support/refusals';
 import { useTestApi } from '../support/testApi';
-import {
-  accountOf,
-  addContactWithTask,
-  currentCode,
-  editMember,
-  join,
-  publishCard,
-  pulled,
-} from './scenes';
+import { accountOf, currentCode, editMember, join } from './scenes';
 
 const api = useTestApi();
 
 const remove = (manager, person) => manager.delete(`/members/${person.id}`);
 
-const addNote = (person, contact_id) =>
-  person.post('/notes', { id: randomUUID(), contact_id, kind: 'text', text: 'Keen' }).expect(201);
-
 async function teamThatRemovedItsMember() {
   const team = await api.createTeam();
   await remove(team.admin, team.member).expect(200);
   return team;
-}
-
-async function tablesThatMention(text) {
-  const { pool } = api.context;
-  const tables = await pool.query("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
-  const searches = tables.rows.map(
-    ({ tablename }) =>
-      `SELECT '${tablename}' AS name FROM ${tablename} AS found WHERE strpos(found::text, $1) > 0`,
-  );
-  return (await pool.query(searches.join(' UNION '), [text])).rows.map((row) => row.name);
 }
 
 async function filesThatMention(text) {
@@ -80,6 +62,11 @@ describe('a removed member', () => {
     assertRefused(await join(member, await currentCode(admin)), 403, 'REMOVED');
   });
 
+  it('cannot be put back in the team without joining', async () => {
+    const { admin, member } = await teamThatRemovedItsMember();
+    assertRefused(await editMember(admin, member, { status: 'active' }), 409, 'CONFLICT', /Invite/);
+  });
+
   it('can start a team of their own', async () => {
     const { member } = await teamThatRemovedItsMember();
     await member.post('/teams', { name: 'Solo' });
@@ -104,6 +91,8 @@ describe('someone who left', () => {
 
 const WAYS_OUT = {
   'being removed': (team, person) => remove(team.admin, person),
+  'being marked as removed': (team, person) =>
+    editMember(team.admin, person, { status: 'removed' }),
   leaving: (_team, person) => person.post('/team/leave'),
   'deleting the account': (_team, person) => person.delete('/me'),
 };
@@ -112,14 +101,14 @@ for (const [way, depart] of Object.entries(WAYS_OUT)) {
   describe(way, () => {
     it('gives open tasks to the owner', async () => {
       const team = await api.createTeam();
-      const { taskId } = await addContactWithTask(team.member);
+      const task = await addTask(team.member, await addAnn(team.member));
       await depart(team, team.member);
-      assert.equal((await pulled(team.owner, 'tasks', taskId)).assignee_id, team.owner.id);
+      assert.equal((await pullOne(team.owner, 'tasks', task)).assignee_id, team.owner.id);
     });
 
     it('takes the digital card off the web', async () => {
       const team = await api.createTeam();
-      const { slug } = await publishCard(team.member);
+      const { slug } = await publishPage(team.member, '/card');
       await depart(team, team.member);
       assert.match((await api.signedOut.get(`/c/${slug}`)).text, /no longer available/);
     });
@@ -140,39 +129,57 @@ describe('a deleted account', () => {
     assertRefused(await user.get('/me'), 401, 'UNAUTHENTICATED');
   });
 
+  it('is deleted even while its user signs in on another phone', async () => {
+    const { member } = await api.createTeam();
+    const { email } = member;
+    await api.signedOut.post('/auth/code', { email });
+    const code = api.mailbox.latestCodeFor(email);
+
+    const [deletion, signIn] = await sendWhileLocked(api, (db) => lockUser(db, member.id), [
+      member.delete('/me'),
+      api.signedOut.post('/auth/verify', { email, code }),
+    ]);
+
+    assert.deepEqual([deletion.status, signIn.status], [204, 401]);
+  });
+
   it('leaves its email and name in no table', async () => {
     const { member } = await api.createTeam();
     await member.patch('/me', { display_name: 'Zenobia Quill' });
-    await publishCard(member, { name: 'Zenobia Quill', email: member.email });
+    await publishPage(member, '/card', { name: 'Zenobia Quill', email: member.email });
     await api.signedOut.post('/auth/code', { email: member.email });
-    assert.equal((await tablesThatMention(member.email)).length, 3);
+    assert.deepEqual(await tablesThatMention(api, member.email), [
+      'cards',
+      'sign_in_codes',
+      'users',
+    ]);
 
     await member.delete('/me');
-    assert.deepEqual(await tablesThatMention(member.email), []);
-    assert.deepEqual(await tablesThatMention('Zenobia'), []);
+    assert.deepEqual(await tablesThatMention(api, member.email), []);
+    assert.deepEqual(await tablesThatMention(api, 'Zenobia'), []);
   });
 
   it("takes its card's photo with it", async () => {
     const { member } = await api.createTeam();
     const { body: photo } = await member.upload(BLANK_PHOTO);
-    await publishCard(member, { photo_url: photo.url });
+    await publishPage(member, '/card', { photo_url: photo.url });
     await member.delete('/me');
     assert.deepEqual(await filesThatMention(photo.id), []);
   });
 
   it('leaves its contacts with the team', async () => {
     const { owner, member } = await api.createTeam();
-    const { contactId } = await addContactWithTask(member);
+    const contact = await addAnn(member);
     await member.delete('/me');
-    assert.equal((await pulled(owner, 'contacts', contactId)).status, 'active');
+    assert.equal((await pullOne(owner, 'contacts', contact)).status, 'active');
   });
 
   it('leaves its notes, by a former member', async () => {
     const { owner, member } = await api.createTeam();
-    const { body: note } = await addNote(member, (await addContactWithTask(owner)).contactId);
+    const note = await addNote(member, await addAnn(owner), 'Keen');
     await member.delete('/me');
-    const { text, author_id } = await pulled(owner, 'notes', note.id);
-    const author = await pulled(owner, 'members', author_id);
+    const { text, author_id } = await pullOne(owner, 'notes', note);
+    const author = await pullOne(owner, 'members', { id: author_id });
     assert.deepEqual([text, memberName(author)], ['Keen', 'Former member']);
   });
 
@@ -198,14 +205,23 @@ describe('deleting a team', () => {
     assertRefused(await member.get('/contacts'), 403, 'REMOVED');
   });
 
+  it("takes its members' digital cards off the web", async () => {
+    const { owner, member } = await api.createTeam();
+    const card = await publishPage(member, '/card');
+    await owner.delete('/team', { name: 'Acme' });
+    await api.signedOut.get(card.path).expect(404);
+  });
+
   it('leaves none of its records or files', async () => {
     const { id, owner } = await api.createTeam();
-    await addNote(owner, (await addContactWithTask(owner)).contactId);
+    const contact = await addAnn(owner);
+    await addNote(owner, contact);
+    await addTask(owner, contact);
     await owner.extract(cannedPhoto({ first_name: 'Ann' })).expect(200);
     await owner.get('/booth').expect(200);
 
     await owner.delete('/team', { name: 'Acme' });
-    assert.deepEqual(await tablesThatMention(id), ['removals']);
+    assert.deepEqual(await tablesThatMention(api, id), ['removals']);
     assert.deepEqual(await filesThatMention(id), []);
   });
 });

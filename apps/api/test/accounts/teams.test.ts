@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { addAnn, addTask, pullOne } from '../support/records';
 import { assertRefused } from '../support/refusals';
 import { useTestApi } from '../support/testApi';
-import { accountOf, addContactWithTask, editMember, join, pulled } from './scenes';
+import { accountOf, editMember, join } from './scenes';
 
 const api = useTestApi();
 
@@ -102,9 +103,15 @@ describe('changing a role', () => {
 
   it("gives a new viewer's open tasks to the owner", async () => {
     const { owner, admin, member } = await api.createTeam();
-    const { taskId } = await addContactWithTask(member);
+    const task = await addTask(member, await addAnn(member));
     await editMember(admin, member, { role: 'viewer' });
-    assert.equal((await pulled(owner, 'tasks', taskId)).assignee_id, owner.id);
+    assert.equal((await pullOne(owner, 'tasks', task)).assignee_id, owner.id);
+  });
+
+  it('takes the whole member back, with the new role in it', async () => {
+    const { owner, member } = await api.createTeam();
+    await editMember(owner, member, { role: 'admin', status: 'active' });
+    assert.equal(await roleOf(member), 'admin');
   });
 
   it('cannot demote the owner', async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { afterEach, test } from 'node:test';
+import { afterEach, it } from 'node:test';
 import { standInStores } from '../../dev/storeStandIn';
 import { cannedPhoto } from '../support/cannedPhoto';
 import { useTestApi } from '../support/testApi';
@@ -41,7 +41,7 @@ async function teamThatHasRead(count) {
 const sortedStatuses = async (requests) =>
   (await Promise.all(requests)).map(({ status }) => status).toSorted();
 
-test('a team starts on Free, and sees what it has used', async () => {
+it('a team starts on Free, and sees what it has used', async () => {
   api.clock.set(new Date('2030-12-15T12:00:00Z'));
   const { owner } = await teamThatHasRead(3);
   assert.deepEqual((await owner.get('/plan')).body, {
@@ -53,61 +53,61 @@ test('a team starts on Free, and sees what it has used', async () => {
   });
 });
 
-test("only one of two people who join together gets a Free team's fifth place", async () => {
+it("only one of two people who join together gets a Free team's fifth place", async () => {
   const team = await teamOfSize(4);
   assert.deepEqual(await sortedStatuses([joinAsNewcomer(team), joinAsNewcomer(team)]), [200, 402]);
 });
 
-test('removing a member frees their place', async () => {
+it('removing a member frees their place', async () => {
   const team = await teamOfSize(5);
   await team.owner.delete(`/members/${team.member.id}`);
   const renewed = (await team.owner.get('/me')).body.team;
   assert.equal((await joinAsNewcomer(renewed)).status, 200);
 });
 
-test('a Pro team takes a sixth member', async () => {
+it('a Pro team takes a sixth member', async () => {
   const team = await teamOfSize(5);
   await upgrade(team);
   assert.equal((await joinAsNewcomer(team)).status, 200);
 });
 
-test("only one of two cards sent together gets the month's hundredth read", async () => {
+it("only one of two cards sent together gets the month's hundredth read", async () => {
   const { owner } = await teamThatHasRead(99);
   assert.deepEqual(await sortedStatuses([owner.extract(PHOTO), owner.extract(PHOTO)]), [200, 402]);
 });
 
-test('a read that is repeated counts once', async () => {
+it('a read that is repeated counts once', async () => {
   const { owner } = await teamThatHasRead(99);
   const scanId = randomUUID();
   await owner.extract(PHOTO, scanId);
   await owner.extract(PHOTO, scanId).expect(200);
 });
 
-test('reads start again with the calendar month', async () => {
+it('reads start again with the calendar month', async () => {
   api.clock.set(new Date('2031-01-31T23:59:00Z'));
   const { owner } = await teamThatHasRead(100);
   api.clock.advance({ minutes: 2 });
   await owner.extract(PHOTO).expect(200);
 });
 
-test('a contact can still be entered when the reads are used up', async () => {
+it('a contact can still be entered when the reads are used up', async () => {
   const { owner } = await teamThatHasRead(100);
   await owner.post('/contacts', { id: randomUUID(), first_name: 'Ann' }).expect(201);
 });
 
-test('a Pro team reads past a hundred cards', async () => {
+it('a Pro team reads past a hundred cards', async () => {
   const team = await teamThatHasRead(100);
   await upgrade(team);
   await team.owner.extract(PHOTO).expect(200);
 });
 
-test('a server with no store credentials limits no reads', async () => {
+it('a server with no store credentials limits no reads', async () => {
   const { owner } = await teamThatHasRead(100);
   api.context.stores = {};
   await owner.extract(PHOTO).expect(200);
 });
 
-test('a server with no store credentials limits no members', async () => {
+it('a server with no store credentials limits no members', async () => {
   const team = await teamOfSize(5);
   api.context.stores = {};
   assert.equal((await joinAsNewcomer(team)).status, 200);

@@ -1,23 +1,23 @@
 import assert from 'node:assert/strict';
-import { afterEach, describe, test } from 'node:test';
+import { afterEach, describe, it } from 'node:test';
 import { addDays } from 'date-fns/addDays';
 import { recheckSubscriptions } from '../../src/jobs/recheckSubscriptions';
-import { useStoreMocks } from '../support/storeMocks';
+import { createLogger } from '../../src/lib/logger';
 import { useTestApi } from '../support/testApi';
+import { useStoreMocks } from './storeMocks';
 
 const mocks = useStoreMocks();
 const { apple, google } = mocks;
-const api = useTestApi({ stores: mocks.stores });
+const api = useTestApi({ stores: mocks.stores, logger: createLogger('silent') });
 
 afterEach(() => api.context.pool.query('DELETE FROM purchases'));
 
 const inDays = (days) => addDays(new Date(), days);
-const newOwner = async () => (await api.createTeam({ roles: [] })).owner;
 const redeem = (owner, receipt) => owner.post('/plan/receipts', receipt);
 const planOf = async (owner) => (await owner.get('/plan')).body.name;
 
 async function subscribe(store, changes = {}) {
-  const owner = await newOwner();
+  const owner = await api.createOwner();
   const sale = store.sell(changes);
   await redeem(owner, sale.receipt).expect(200);
   return { owner, ...sale };
@@ -42,7 +42,7 @@ const GRANTING = {
 };
 
 for (const [what, [store, changes]] of Object.entries(GRANTING)) {
-  test(`${what} grants Pro`, async () => {
+  it(`${what} grants Pro`, async () => {
     const { owner } = await subscribe(store, changes);
     assert.equal(await planOf(owner), 'pro');
   });
@@ -68,63 +68,80 @@ const REFUSED = {
 };
 
 for (const [what, { receipt }] of Object.entries(REFUSED)) {
-  test(`${what} grants nothing`, async () => {
-    const owner = await newOwner();
+  it(`${what} grants nothing`, async () => {
+    const owner = await api.createOwner();
     await redeem(owner, receipt).expect(422);
     assert.equal(await planOf(owner), 'free');
   });
 }
 
-test("a server that accepts test purchases finds one in Apple's sandbox", async () => {
+it("a server that accepts test purchases finds one in Apple's sandbox", async () => {
   const { receipt } = apple.sell({ environment: 'Sandbox' });
   const store = apple.connect(mocks.url, ['Production', 'Sandbox']);
   assert.equal((await store.findSubscription(receipt.token)).inGoodStanding, true);
 });
 
-test('a store that is down is reported as such, not as a bad receipt', async () => {
+describe("before the app's first release", () => {
+  const findAtApple = ({ token }) =>
+    apple.connect(mocks.url, ['Unreleased', 'Sandbox']).findSubscription(token);
+
+  it("App Review's purchase is still found in the sandbox", async () => {
+    const { receipt } = apple.sell({ environment: 'Sandbox' });
+    assert.equal((await findAtApple(receipt)).inGoodStanding, true);
+  });
+
+  it('a receipt that only production could know is not called forged', async () => {
+    await assert.rejects(findAtApple(apple.sell().receipt), /status 401/);
+  });
+});
+
+it('a store that is down is reported as such, not as a bad receipt', async () => {
   mocks.isDown = true;
-  await redeem(await newOwner(), apple.sell().receipt).expect(503, /store couldn't be reached/);
+  await redeem(await api.createOwner(), apple.sell().receipt).expect(
+    503,
+    /store couldn't be reached/,
+  );
 });
 
 describe('a purchase belongs to one team:', () => {
-  test('that team can restore it', async () => {
+  it('that team can restore it', async () => {
     const { owner, receipt } = await subscribe(apple);
     await redeem(owner, receipt).expect(200);
   });
 
-  test('only one of two teams that send it together gets Pro', async () => {
-    const owners = [await newOwner(), await newOwner()];
+  it('only one of two teams that send it together gets Pro', async () => {
+    const owners = [await api.createOwner(), await api.createOwner()];
     const { receipt } = google.sell();
     await Promise.all(owners.map((owner) => redeem(owner, receipt)));
     assert.deepEqual((await Promise.all(owners.map(planOf))).toSorted(), ['free', 'pro']);
   });
 
-  test("another team can't use the id of its renewal", async () => {
+  it("another team can't use the id of its renewal", async () => {
     const { receipt } = await subscribe(apple);
     const renewal = apple.sell({ originalTransactionId: receipt.token });
-    await redeem(await newOwner(), renewal.receipt).expect(422, /belongs to another team/);
+    await redeem(await api.createOwner(), renewal.receipt).expect(422, /belongs to another team/);
   });
 
-  test("another team can't use the token that it replaced", async () => {
+  it("another team can't use the token that it replaced", async () => {
     const replaced = google.sell();
     await subscribe(google, { linkedPurchaseToken: replaced.receipt.token });
-    await redeem(await newOwner(), replaced.receipt).expect(422, /belongs to another team/);
+    await redeem(await api.createOwner(), replaced.receipt).expect(422, /belongs to another team/);
   });
 
-  test('deleting that team frees it', async () => {
+  it('deleting that team frees it', async () => {
     const { owner, receipt } = await subscribe(apple);
     await owner.delete('/team', { name: 'Acme' });
-    await redeem(await newOwner(), receipt).expect(200);
+    await redeem(await api.createOwner(), receipt).expect(200);
   });
 });
 
 describe('a Google Play purchase', () => {
-  test('is acknowledged once it has granted Pro', async () => {
+  it('is acknowledged once it has granted Pro', async () => {
     const { subscription } = await subscribe(google);
     assert.equal(subscription.acknowledgementState, 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
   });
 
-  test('is acknowledged the next day if the first try failed', async () => {
+  it('is acknowledged the next day if the first try failed', async () => {
     const { subscription } = await subscribe(google, { failsToAcknowledge: true });
     subscription.failsToAcknowledge = false;
     await recheckAfter({ days: 1, minutes: 1 });
@@ -135,34 +152,34 @@ describe('a Google Play purchase', () => {
 describe('Pro', () => {
   const JUST_PAST_EXPIRY = { days: 30, minutes: 90 };
 
-  test('goes on when the store has renewed it', async () => {
+  it('goes on when the store has renewed it', async () => {
     const { owner, subscription } = await subscribe(apple);
     subscription.expiresDate = inDays(60).getTime();
     await recheckAfter({ days: 45 });
     assert.equal(await planOf(owner), 'pro');
   });
 
-  test('ends at expiry when the store has not renewed it', async () => {
+  it('ends at expiry when the store has not renewed it', async () => {
     const { owner } = await subscribe(google);
     await recheckAfter(JUST_PAST_EXPIRY);
     assert.equal(await planOf(owner), 'free');
   });
 
-  test('has no gap while the store is down at renewal time', async () => {
+  it('has no gap while the store is down at renewal time', async () => {
     const { owner } = await subscribe(google);
     mocks.isDown = true;
     await recheckAfter(JUST_PAST_EXPIRY);
     assert.equal(await planOf(owner), 'pro');
   });
 
-  test('ends within a day of a refund', async () => {
+  it('ends within a day of a refund', async () => {
     const { owner, subscription } = await subscribe(apple);
     subscription.status = 5;
     await recheckAfter({ days: 1, minutes: 1 });
     assert.equal(await planOf(owner), 'free');
   });
 
-  test('comes back when a failed payment goes through later', async () => {
+  it('comes back when a failed payment goes through later', async () => {
     const { owner, subscription } = await subscribe(apple);
     await recheckAfter(JUST_PAST_EXPIRY);
     subscription.expiresDate = inDays(65).getTime();

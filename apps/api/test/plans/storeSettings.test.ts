@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { generateKeyPairSync } from 'node:crypto';
-import { test } from 'node:test';
+import { it } from 'node:test';
 import { createStores, storeSettingsSchema } from '../../src/stores/settings';
 
 const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
@@ -15,23 +15,23 @@ const APP_STORE = {
 const settingsAtFault = (settings) =>
   storeSettingsSchema.safeParse(settings).error.issues.map((issue) => issue.path.at(-1));
 
-test('without settings there are no stores', () => {
+it('without settings there are no stores', () => {
   assert.deepEqual(createStores(storeSettingsSchema.parse({})), {});
 });
 
-test('a store that is half set up names its missing setting', () => {
+it('a store that is half set up names its missing setting', () => {
   assert.deepEqual(settingsAtFault({ ...APP_STORE, APP_STORE_KEY_ID: undefined }), [
     'APP_STORE_KEY_ID',
   ]);
 });
 
-test('a key that is no key is refused at the start', () => {
+it('a key that is no key is refused at the start', () => {
   assert.deepEqual(settingsAtFault({ ...APP_STORE, APP_STORE_PRIVATE_KEY: 'AuthKey.p8' }), [
     'APP_STORE_PRIVATE_KEY',
   ]);
 });
 
-test('a key may be written on one line', () => {
+it('a key may be written on one line', () => {
   const oneLine = APP_STORE.APP_STORE_PRIVATE_KEY.replaceAll('\n', '\\n');
   const { apple } = storeSettingsSchema.parse({ ...APP_STORE, APP_STORE_PRIVATE_KEY: oneLine });
   assert.ok(apple.APP_STORE_PRIVATE_KEY.equals(privateKey));

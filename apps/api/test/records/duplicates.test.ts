@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
-import { LIMITS, formatPhone } from '@cardhaul/domain';
-import fc from 'fast-check';
+import { LIMITS } from '@cardhaul/domain';
 import {
   ANN,
   activeContacts,
@@ -9,18 +8,16 @@ import {
   addContact,
   addEvent,
   addNote,
-  addTask,
   edit,
   idsOf,
   merge,
   noteTexts,
-  pull,
+  phoneEnding,
   pullOne,
   remove,
-  sendEdit,
   uploadPhoto,
-  workPhone,
 } from '../support/records';
+import { lowerLimit } from '../support/refusals';
 import { useTestApi } from '../support/testApi';
 
 const api = useTestApi();
@@ -30,7 +27,6 @@ beforeEach(async () => {
   ({ admin, member } = await api.createTeam());
 });
 
-const phoneEnding = (ending) => workPhone(`+4420794600${String(ending).padStart(2, '0')}`);
 const SWITCHBOARD = { company: 'Acme', phones: [phoneEnding(0)] };
 const pullSurvivor = (merged) => pullOne(member, 'contacts', { id: merged.merged_into });
 
@@ -51,6 +47,16 @@ describe('saving someone who is in the directory', () => {
     const again = await addAnn(member, { images: [photos[1]] });
 
     assert.deepEqual(idsOf((await pullSurvivor(again)).images), idsOf(photos));
+  });
+
+  it('keeps the newest photos when there are more than a contact can have', async (test) => {
+    lowerLimit(test, 'photosPerContact', 1);
+    await addAnn(admin, { images: [await uploadPhoto(admin)] });
+    const newest = await uploadPhoto(member);
+
+    const again = await addAnn(member, { images: [newest] });
+
+    assert.deepEqual(idsOf((await pullSurvivor(again)).images), [newest.id]);
   });
 
   it('notes a new job title and a second event', async () => {
@@ -168,121 +174,5 @@ describe("Review's choice", () => {
     const bob = { ...SWITCHBOARD, first_name: 'Bob', last_name: 'Stone', distinct_from: [ann.id] };
 
     assert.deepEqual((await addContact(member, bob)).distinct_from, [ann.id]);
-  });
-});
-
-describe('merging two saved contacts', () => {
-  it('moves notes and tasks to the survivor', async () => {
-    const loser = await addAnn(member);
-    await addNote(member, loser);
-    await addTask(member, loser);
-
-    const survivor = await merge(admin, loser, await addContact(admin));
-
-    const moved = [...(await pull(member, 'notes')), ...(await pull(member, 'tasks'))];
-    assert.deepEqual(
-      moved.map((record) => record.contact_id),
-      [survivor.id, survivor.id],
-    );
-  });
-
-  it('sends a queued task along a chain of merges', async () => {
-    const first = await addAnn(member);
-    const second = await merge(admin, first, await addContact(admin));
-    const third = await merge(admin, second, await addContact(admin));
-
-    assert.equal((await addTask(member, first)).contact_id, third.id);
-  });
-
-  it('answers an edit of the merged id with the survivor', async () => {
-    const loser = await addAnn(member);
-    const survivor = await merge(admin, loser, await addContact(admin));
-
-    const { body } = await sendEdit(member, 'contacts', loser, { job_title: 'CEO' }).expect(409);
-
-    assert.deepEqual(body.current, survivor);
-  });
-
-  it('keeps the survivor when the merged id is deleted', async () => {
-    const loser = await addAnn(member);
-    const survivor = await merge(admin, loser, await addContact(admin));
-
-    await remove(member, 'contacts', loser);
-
-    assert.deepEqual(await activeContacts(member), [survivor]);
-  });
-
-  it('keeps one contact when two admins merge in opposite directions', async () => {
-    const [first, second] = [await addAnn(member), await addContact(member)];
-    const survivor = await merge(admin, first, second);
-
-    assert.deepEqual(await merge(admin, second, first), survivor);
-  });
-
-  it('refuses to merge into a deleted contact', async () => {
-    const [live, deleted] = [await addAnn(member), await addContact(member)];
-    await remove(member, 'contacts', deleted);
-
-    await admin.post(`/contacts/${live.id}/merge`, { into: deleted.id }).expect(409);
-  });
-
-  it('remembers who was said not to be the loser', async () => {
-    const loser = await addAnn(member);
-    const namesake = await addAnn(admin, { distinct_from: [loser.id] });
-
-    const survivor = await merge(admin, loser, await addContact(admin));
-
-    assert.deepEqual(survivor.distinct_from, [namesake.id]);
-  });
-
-  it('leaves "not the same person" to owners and admins', async () => {
-    const [first, second] = [await addAnn(member), await addContact(member)];
-
-    await sendEdit(member, 'contacts', first, { distinct_from: [second.id] }).expect(403);
-  });
-});
-
-describe('any mix of saves and merges', () => {
-  const anyCard = fc.record({
-    first_name: fc.constantFrom('Ann', 'Bob', ''),
-    last_name: fc.constantFrom('Lee', 'Stone'),
-    job_title: fc.constantFrom('Buyer', 'Director', ''),
-    company: fc.constantFrom('Acme', 'Globex', ''),
-    emails: fc.subarray(['ann@acme.example', 'info@acme.example']),
-    phones: fc.subarray([1, 2, 3].map(phoneEnding)),
-  });
-  const anyCards = fc.array(anyCard, { minLength: 4, maxLength: 4 });
-  const anyMerges = fc.array(fc.shuffledSubarray([0, 1, 2, 3], { minLength: 2, maxLength: 2 }), {
-    maxLength: 3,
-  });
-
-  const wordsOnCard = ({ first_name, last_name, job_title, company, emails, phones }) => [
-    ...[first_name, last_name, job_title, company, ...emails].filter(Boolean),
-    ...phones.map((phone) => formatPhone(phone.number)),
-  ];
-
-  async function wordsKeptFor(person, saved) {
-    const contact = await pullOne(person, 'contacts', saved);
-    if (contact.merged_into) return wordsKeptFor(person, { id: contact.merged_into });
-    return [...wordsOnCard(contact), ...(await noteTexts(person, contact))].join('\n');
-  }
-
-  it('keeps every value of every card, on its contact or in a note', async () => {
-    const keepsEverything = fc.asyncProperty(anyCards, anyMerges, async (cards, merges) => {
-      const { owner } = await api.createTeam({ roles: [] });
-      const saved = [];
-      for (const card of cards) saved.push(await addContact(owner, card));
-      for (const [from, to] of merges) await merge(owner, saved[from], saved[to]);
-
-      for (const [index, card] of cards.entries()) {
-        const kept = await wordsKeptFor(owner, saved[index]);
-        assert.deepEqual(
-          wordsOnCard(card).filter((word) => !kept.includes(word)),
-          [],
-        );
-      }
-    });
-
-    await fc.assert(keepsEverything, { seed: 400, numRuns: 25 });
   });
 });

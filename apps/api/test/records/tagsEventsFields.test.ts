@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, it } from 'node:test';
 import {
   ANN,
@@ -15,6 +16,7 @@ import {
   sendEdit,
   sendNew,
 } from '../support/records';
+import { assertRefused, lowerLimit } from '../support/refusals';
 import { useTestApi } from '../support/testApi';
 
 const api = useTestApi();
@@ -112,11 +114,26 @@ describe('custom fields', () => {
 });
 
 const KINDS = [
-  { collection: 'tags', add: addTag, field: 'tag_ids', naming: (id) => [id], empty: [] },
-  { collection: 'events', add: addEvent, field: 'event_id', naming: (id) => id, empty: null },
+  {
+    collection: 'tags',
+    add: addTag,
+    limit: 'tagsPerTeam',
+    field: 'tag_ids',
+    naming: (id) => [id],
+    empty: [],
+  },
+  {
+    collection: 'events',
+    add: addEvent,
+    limit: 'eventsPerTeam',
+    field: 'event_id',
+    naming: (id) => id,
+    empty: null,
+  },
   {
     collection: 'fields',
     add: addField,
+    limit: 'fieldsPerTeam',
     field: 'custom_values',
     naming: (id) => [{ field_id: id, value: 'Globex' }],
     empty: [],
@@ -164,6 +181,21 @@ for (const { collection, add, field, naming, empty } of KINDS) {
     });
   });
 }
+
+describe('a team that has reached its limit', () => {
+  for (const { collection, add, limit } of KINDS) {
+    it(`of ${collection} takes one more only after a deletion`, async (test) => {
+      lowerLimit(test, limit, 1);
+      const first = await add(admin);
+      const another = { ...first, id: randomUUID(), name: 'Another' };
+      assertRefused(await sendNew(admin, collection, another), 409, 'CONFLICT', /up to 1 /);
+
+      await remove(admin, collection, first);
+
+      await sendNew(admin, collection, another).expect(201);
+    });
+  }
+});
 
 it("leaves a contact's other tags, event and custom values when one tag is deleted", async () => {
   const [doomed, kept] = [await addTag(admin), await addTag(admin)];

@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
-import { mailReminders } from '../../src/jobs/reminders';
-import { createLogger } from '../../src/lib/logger';
 import {
   addAnn,
   addTask,
   edit,
   fromNow,
   noteTexts,
-  pull,
   pullOne,
   remove,
   restore,
@@ -41,6 +38,10 @@ describe('making a task', () => {
     const times = { created_at: fromNow({ hours: -5 }), due_at: fromNow({ hours: -1 }) };
 
     assert.equal((await addTask(member, ann, times)).due_at, times.due_at);
+  });
+
+  it('gives it to its maker when it names nobody', async () => {
+    assert.equal((await addTask(member, ann, { assignee_id: undefined })).assignee_id, member.id);
   });
 
   it('refuses a viewer as the assignee', async () => {
@@ -154,80 +155,5 @@ describe("a deleted contact's tasks", () => {
     await restore(admin, ann);
 
     assert.equal((await pullOne(admin, 'tasks', task)).assignee_id, owner.id);
-  });
-});
-
-describe('a reminder mail', () => {
-  const assignToMember = (fields = {}) =>
-    addTask(admin, ann, { assignee_id: member.id, ...fields });
-  const subjectsFor = (person) => api.mailbox.to(person.email).map((mail) => mail.subject);
-
-  async function runJobAfter(duration, overrides = {}) {
-    api.clock.advance(duration);
-    await mailReminders({ ...api.context, ...overrides });
-  }
-
-  it('goes once to an assignee whose phone has not pulled the task', async () => {
-    await assignToMember();
-    await pull(admin, 'tasks');
-
-    await runJobAfter({ days: 2 });
-    await runJobAfter({ minutes: 1 });
-
-    assert.deepEqual(subjectsFor(member), ['Follow-up due: Send a quote (Ann Lee)']);
-  });
-
-  it('waits for the due time', async () => {
-    await assignToMember();
-
-    await runJobAfter({ hours: 20 });
-
-    assert.deepEqual(subjectsFor(member), []);
-  });
-
-  it('is not sent once the phone has pulled the task', async () => {
-    await assignToMember();
-    await pull(member, 'tasks');
-
-    await runJobAfter({ days: 2 });
-
-    assert.deepEqual(subjectsFor(member), []);
-  });
-
-  it('is sent when the phone knows only an earlier due time', async () => {
-    const task = await assignToMember();
-    await pull(member, 'tasks');
-    await edit(admin, 'tasks', task, { due_at: fromNow({ hours: 1 }) });
-
-    await runJobAfter({ hours: 2 });
-
-    assert.equal(subjectsFor(member).length, 1);
-  });
-
-  it('is not sent for a task that is done', async () => {
-    await edit(admin, 'tasks', await assignToMember(), { status: 'done' });
-
-    await runJobAfter({ days: 2 });
-
-    assert.deepEqual(subjectsFor(member), []);
-  });
-
-  it('lists all the tasks that fall due together', async () => {
-    await assignToMember();
-    await assignToMember({ title: 'Call back' });
-
-    await runJobAfter({ days: 2 });
-
-    assert.deepEqual(subjectsFor(member), ['2 follow-ups are due']);
-  });
-
-  it('is sent later when the mail server was down', async () => {
-    await assignToMember();
-    const mailer = { send: () => Promise.reject(new Error('Connection refused')) };
-    await runJobAfter({ days: 2 }, { mailer, logger: createLogger('silent') });
-
-    await runJobAfter({ minutes: 1 });
-
-    assert.equal(subjectsFor(member).length, 1);
   });
 });

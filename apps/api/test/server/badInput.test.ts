@@ -12,13 +12,11 @@ const BAD_VALUES = ['a\0b', 'a\ud800', 'x'.repeat(20_000), '', 1e308, -1, null, 
 const BAD_IDS = ['1', 'null', '%00', '%E0%A4%A', "'--", `${randomUUID()}0`];
 const BAD_CURSORS = ['yesterday', '%00', '-1', '1&since=2', `${'9'.repeat(30)}.${randomUUID()}`];
 
-const newOwner = async () => (await api.createTeam({ roles: [] })).owner;
-
 const assertInvalid = (response, what) =>
   assert.deepEqual([what, response.status, response.body.error?.code], [what, 400, 'INVALID']);
 
 async function sendForm(body, contentType = 'multipart/form-data; boundary=edge') {
-  return (await newOwner()).post('/media').set('Content-Type', contentType).send(body);
+  return (await api.createOwner()).post('/media').set('Content-Type', contentType).send(body);
 }
 
 describe('every bad value in a field is refused as invalid', () => {
@@ -35,7 +33,7 @@ describe('every bad value in a field is refused as invalid', () => {
   ];
   for (const [method, route, goodBody] of calls) {
     it(`by ${method.toUpperCase()} ${route}`, async () => {
-      const owner = await newOwner();
+      const owner = await api.createOwner();
       const path = route.replace(':id', owner.id);
       for (const field of Object.keys(goodBody)) {
         for (const value of BAD_VALUES) {
@@ -56,7 +54,7 @@ describe('every bad id is refused as invalid', () => {
   ];
   for (const [method, route] of calls) {
     it(`by ${method.toUpperCase()} ${route}`, async () => {
-      const owner = await newOwner();
+      const owner = await api.createOwner();
       for (const id of BAD_IDS) assertInvalid(await owner[method](route.replace(':id', id)), id);
     });
   }
@@ -64,7 +62,7 @@ describe('every bad id is refused as invalid', () => {
 
 describe('a request is told what is wrong', () => {
   it('when its cursor is made up', async () => {
-    const owner = await newOwner();
+    const owner = await api.createOwner();
     const paths = COLLECTIONS.flatMap((name) => BAD_CURSORS.map((bad) => `/${name}?since=${bad}`));
     for (const path of paths) assertInvalid(await owner.get(path), path);
   });
@@ -102,11 +100,15 @@ describe('a request is told what is wrong', () => {
   });
 
   it('when it sends no file', async () => {
-    assertRefused(await (await newOwner()).post('/media', {}), 400, 'INVALID', /"file"/);
+    assertRefused(await (await api.createOwner()).post('/media', {}), 400, 'INVALID', /"file"/);
   });
 
   it('when it sends the file under another name', async () => {
-    const response = await (await newOwner()).post('/media').attach('photo', BLANK_PHOTO, 'a.jpg');
+    const response = await (
+      await api.createOwner()
+    )
+      .post('/media')
+      .attach('photo', BLANK_PHOTO, 'a.jpg');
     assertRefused(response, 400, 'INVALID', /"file"/);
   });
 });

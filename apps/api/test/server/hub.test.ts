@@ -1,16 +1,15 @@
 // Writes go to the API in this process, and sockets to a second one, as behind a load balancer.
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
 import { startApiProcess } from '../support/apiProcess';
 import { createClient } from '../support/client';
 import { eventually } from '../support/eventually';
 import { createHubClient } from '../support/hubClient';
+import { addTag } from '../support/records';
 import { assertRefused } from '../support/refusals';
 import { useTestApi } from '../support/testApi';
 import { startDatabaseProxy } from './databaseProxy';
 
-const addTag = (person) => person.post('/tags', { id: randomUUID(), name: 'Hot' }).expect(201);
 const renameTeam = (person) => person.patch('/team', { name: 'Acme Europe' }).expect(200);
 
 describe('with two server processes', () => {
@@ -61,6 +60,13 @@ describe('with two server processes', () => {
 
     it('refuses someone who has no team', async () => {
       await assert.rejects(connect(await api.createUser()));
+    });
+
+    it("closes the oldest of a session's sockets when it opens a sixth", async () => {
+      const { member } = await api.createTeam();
+      const oldest = await connect(member);
+      for (let count = 2; count <= 6; count++) await connect(member);
+      assert.ok(await eventually(() => oldest.isClosed));
     });
 
     const endings = {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, test } from 'node:test';
+import { describe, it } from 'node:test';
 import { mediaIdOf } from '@cardhaul/domain';
 import sharp from 'sharp';
 import { BLANK_PHOTO } from '../support/cannedPhoto';
@@ -39,7 +39,7 @@ async function publishCardWithPhoto() {
 }
 
 describe('a card page', () => {
-  test('allows no script, and nothing from elsewhere', async () => {
+  it('allows no script, and nothing from elsewhere', async () => {
     const card = await publishCard();
     await visit(card.path).expect(
       'Content-Security-Policy',
@@ -47,13 +47,13 @@ describe('a card page', () => {
     );
   });
 
-  test('gives link previews a full address for the photo', async () => {
+  it('gives link previews a full address for the photo', async () => {
     const { card } = await publishCardWithPhoto();
     const { text } = await visit(card.path);
     assert.ok(text.includes(`<meta property="og:image" content="${card.link}/photo.jpg"`));
   });
 
-  test('is under 30 KB with every field at its longest', async () => {
+  it('is under 30 KB with every field at its longest', async () => {
     const card = await publishCard({
       name: '"'.repeat(100),
       title: '"'.repeat(200),
@@ -66,18 +66,18 @@ describe('a card page', () => {
     assert.ok(Buffer.byteLength(text) < 30_000, `It is ${Buffer.byteLength(text)} bytes.`);
   });
 
-  test('sizes the photo for its place', async () => {
+  it('sizes the photo for its place', async () => {
     const { card } = await publishCardWithPhoto();
     const { width, height } = await sharp((await visit(`${card.path}/photo.jpg`)).body).metadata();
     assert.deepEqual([width, height], [400, 400]);
   });
 
-  test('lets no email address add a header to the mail it opens', async () => {
+  it('lets no email address add a header to the mail it opens', async () => {
     const card = await publishCard({ email: 'ann?bcc=eve@acme.com' });
     await visit(card.path).expect(/href="mailto:ann%3Fbcc%3Deve@acme.com"/);
   });
 
-  test('ends its vCard and photo when it is unpublished', async () => {
+  it('ends its vCard and photo when it is unpublished', async () => {
     const { member, card } = await publishCardWithPhoto();
     const files = await filesOf(card);
     assert.deepEqual(await statusesOf(files), [200, 200]);
@@ -85,7 +85,7 @@ describe('a card page', () => {
     assert.deepEqual(await statusesOf(files), [404, 404]);
   });
 
-  test("can't be told from an unknown one while it is unpublished", async () => {
+  it("can't be told from an unknown one while it is unpublished", async () => {
     const { member } = await api.createTeam();
     const draft = await visit(`/c/${(await member.get('/card')).body.slug}`).expect(
       404,
@@ -94,21 +94,23 @@ describe('a card page', () => {
     await visit('/c/nobody-here').expect(404, draft.text);
   });
 
-  test('is unavailable for a slug that could never be stored', async () => {
-    await visit('/c/%00').expect(404, UNAVAILABLE);
-  });
+  for (const mangled of ['/c/%00', '/c/ann%E0', '/c/ann/lee', '/c/']) {
+    it(`is unavailable at the mangled address ${mangled}`, async () => {
+      await visit(mangled).expect(404, UNAVAILABLE);
+    });
+  }
 });
 
 describe("a card's vCard", () => {
   const vCardOf = (card) => visit(`${card.path}/contact.vcf`);
 
-  test('is version 3.0, as text/vcard in UTF-8', async () => {
+  it('is version 3.0, as text/vcard in UTF-8', async () => {
     await vCardOf(await publishCard())
       .expect('Content-Type', 'text/vcard; charset=utf-8')
       .expect(/^BEGIN:VCARD\r\nVERSION:3.0\r\n/);
   });
 
-  test('holds the photo', async () => {
+  it('holds the photo', async () => {
     const { card } = await publishCardWithPhoto();
     await vCardOf(card).expect(/^PHOTO;ENCODING=b;TYPE=JPEG:\/9j\//m);
   });
@@ -118,7 +120,7 @@ describe("a card's vCard", () => {
     ['山田 太郎', '山田;太郎'],
     ['Sukarno', ';Sukarno'],
   ]) {
-    test(`files ${name} under the right family name`, async () => {
+    it(`files ${name} under the right family name`, async () => {
       await vCardOf(await publishCard({ name })).expect(
         new RegExp(`^N:${parts};;;\r\nFN:${name}\r$`, 'm'),
       );
@@ -127,7 +129,7 @@ describe("a card's vCard", () => {
 });
 
 describe('a booth page', () => {
-  test('ends its vCard, images and brochures when it is unpublished', async () => {
+  it('ends its vCard, images and brochures when it is unpublished', async () => {
     const { owner } = await api.createTeam();
     const files = await filesOf(await publishFullBooth(owner));
     assert.deepEqual(await statusesOf(files), Array(5).fill(200));
@@ -135,7 +137,7 @@ describe('a booth page', () => {
     assert.deepEqual(await statusesOf(files), Array(5).fill(404));
   });
 
-  test("gives out none of the team's other files", async () => {
+  it("gives out none of the team's other files", async () => {
     const { owner } = await api.createTeam();
     const { path } = await publishFullBooth(owner);
     const id = mediaIdOf(await uploaded(owner, BLANK_PHOTO));
@@ -143,7 +145,7 @@ describe('a booth page', () => {
     assert.deepEqual(await statusesOf(guesses), [404, 404]);
   });
 
-  test("names a brochure's download after its title", async () => {
+  it("names a brochure's download after its title", async () => {
     const { owner } = await api.createTeam();
     const pdf_url = await uploaded(owner, pdfOfSize(100));
     const { path } = await publishPage(owner, '/booth', {
@@ -156,7 +158,7 @@ describe('a booth page', () => {
     );
   });
 
-  test('is gone once its team is deleted', async () => {
+  it('is gone once its team is deleted', async () => {
     const { owner } = await api.createTeam();
     const booth = await publishPage(owner, '/booth');
     await owner.delete('/team', { name: 'Acme' });
@@ -165,17 +167,17 @@ describe('a booth page', () => {
 });
 
 describe('the invitation page', () => {
-  test('opens the app with the code', async () => {
+  it('opens the app with the code', async () => {
     await visit('/join/abcd-2345').expect(200, /href="cardhaul:\/\/join\/ABCD2345"/);
   });
 
-  test('is the same for a real code and a made-up one', async () => {
+  it('is the same for a real code and a made-up one', async () => {
     const { invite_code } = await api.createTeam();
     const { text } = await visit(`/join/${invite_code}`);
     await visit('/join/ABCD2345').expect(200, text.replaceAll(invite_code, 'ABCD2345'));
   });
 
-  test('is unavailable for text that is no code', async () => {
+  it('is unavailable for text that is no code', async () => {
     await visit('/join/%3Cb%3Ehello').expect(404, UNAVAILABLE);
   });
 });

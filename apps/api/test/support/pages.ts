@@ -1,7 +1,5 @@
 import sharp from 'sharp';
 
-export const MEGABYTE = 1024 * 1024;
-
 export const pdfOfSize = (bytes) => Buffer.from('%PDF-1.4\n'.padEnd(bytes));
 
 export const largePicture = () =>

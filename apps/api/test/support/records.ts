@@ -10,6 +10,7 @@ const RECORDING = Buffer.from('\0\0\0\x18ftypM4A \0\0\0\0M4A isom', 'latin1');
 
 export const fromNow = (duration) => add(new Date(), duration).toISOString();
 export const workPhone = (number) => ({ label: 'work', number });
+export const phoneEnding = (ending) => workPhone(`+4420794600${String(ending).padStart(2, '0')}`);
 export const idsOf = (records) => records.map((record) => record.id);
 
 export const sendNew = (person, collection, fields) =>

@@ -28,6 +28,7 @@ export function useTestApi(overrides = {}) {
       const team = await createTestTeam(context, options);
       return withPeople(team, team.people.map(withClient));
     },
+    createOwner: async () => (await api.createTeam({ roles: [] })).owner,
   };
 
   before(async () => {

@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
+import fs from 'node:fs/promises';
 import { beforeEach, describe, it } from 'node:test';
 import { mediaIdOf } from '@cardhaul/domain';
 import { purge } from '../../src/jobs/purge';
-import { mediaPath } from '../../src/services/mediaFiles';
+import { createLogger } from '../../src/lib/logger';
+import { mediaPath, writeMediaFile } from '../../src/services/mediaFiles';
 import { cannedPhoto } from '../support/cannedPhoto';
+import { tablesThatMention } from '../support/database';
 import {
   addAnn,
   addNote,
@@ -17,11 +21,11 @@ import {
 } from '../support/records';
 import { useTestApi } from '../support/testApi';
 
-const api = useTestApi();
-let admin, member;
+const api = useTestApi({ logger: createLogger('silent') });
+let teamId, owner, admin, member;
 
 beforeEach(async () => {
-  ({ admin, member } = await api.createTeam());
+  ({ id: teamId, owner, admin, member } = await api.createTeam());
 });
 
 const SECRET = 'Zebedee';
@@ -32,16 +36,6 @@ async function purgeAfter(duration) {
 }
 
 const isServed = async ({ id }) => (await admin.get(`/media/${id}`)).ok;
-
-async function tablesThatMention(text) {
-  const { rows } = await api.context.pool.query(
-    `SELECT tablename FROM pg_tables WHERE schemaname = 'public'
-     AND query_to_xml(format('TABLE %I.%I', schemaname, tablename), false, false, '')::text ILIKE $1
-     ORDER BY tablename`,
-    [`%${text}%`],
-  );
-  return rows.map((row) => row.tablename);
-}
 
 describe('a deleted contact', () => {
   it('can still be restored, with its photo, after 29 days', async () => {
@@ -63,11 +57,11 @@ describe('a deleted contact', () => {
     await addNote(member, contact, `${SECRET} wants a demo`);
     await addTask(member, contact, { title: `Call ${SECRET}` });
     await remove(member, 'contacts', contact);
-    assert.deepEqual(await tablesThatMention(SECRET), ['contacts', 'notes', 'scans', 'tasks']);
+    assert.deepEqual(await tablesThatMention(api, SECRET), ['contacts', 'notes', 'scans', 'tasks']);
 
     await purgeAfter({ days: 31 });
 
-    assert.deepEqual(await tablesThatMention(SECRET), []);
+    assert.deepEqual(await tablesThatMention(api, SECRET), []);
   });
 
   it('takes its photos and even a recent recording off the disk', async () => {
@@ -117,6 +111,14 @@ describe('an upload', () => {
     assert.equal(await isServed(photo), false);
   });
 
+  it('keeps its thumbnail', async () => {
+    const { id } = await uploadPhoto(member);
+
+    await purgeAfter({ days: 1 });
+
+    await admin.get(`/media/${id}/thumbnail`).expect(200);
+  });
+
   it('stays while a contact, a note or the booth uses it', async () => {
     const [photo, logo] = [await uploadPhoto(member), await uploadPhoto(admin)];
     const { audio_url } = await addVoiceNote(member, await addAnn(member, { images: [photo] }));
@@ -127,5 +129,46 @@ describe('an upload', () => {
 
     const uploads = [photo, logo, { id: mediaIdOf(audio_url) }];
     assert.deepEqual(await Promise.all(uploads.map(isServed)), [true, true, true]);
+  });
+});
+
+describe('what a killed process left on the disk', () => {
+  /** A removal that fails leaves behind what a kill just after the commit would. */
+  async function withoutRemovingFiles(test, work) {
+    const { mock } = test.mock.method(fs, 'rm', () => Promise.reject(new Error('Killed')));
+    await work();
+    mock.restore();
+  }
+
+  async function fileUploadedBy(person) {
+    const { id } = await uploadPhoto(person);
+    return mediaPath(api.context.config, { id, team_id: teamId });
+  }
+
+  it('of a deleted team goes at the next purge', async (test) => {
+    const file = await fileUploadedBy(member);
+    await withoutRemovingFiles(test, () => owner.delete('/team', { name: 'Acme' }));
+
+    await purgeAfter({ hours: 1 });
+
+    assert.equal(existsSync(file), false);
+  });
+
+  it('of a deleted account goes at the next purge', async (test) => {
+    const file = await fileUploadedBy(member);
+    await withoutRemovingFiles(test, () => member.delete('/me'));
+
+    await purgeAfter({ hours: 1 });
+
+    assert.equal(existsSync(file), false);
+  });
+
+  it("is not confused with another database's files", async () => {
+    const file = mediaPath(api.context.config, { id: randomUUID(), team_id: randomUUID() });
+    await writeMediaFile(api.context.config, file, Buffer.from('A photo'));
+
+    await purgeAfter({ days: 31 });
+
+    assert.equal(existsSync(file), true);
   });
 });

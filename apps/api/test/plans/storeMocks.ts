@@ -29,6 +29,7 @@ function mockAppStore(app) {
     };
     const { payload, protectedHeader } = await jwtVerify(bearer, publicKey, claims);
     if (payload.bid !== APP_ID || protectedHeader.kid !== 'key') return response.sendStatus(401);
+    if (request.params.environment === 'Unreleased') return response.sendStatus(401);
 
     const found = subscriptions.get(request.params.id);
     if (found?.environment !== request.params.environment) {
