@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
-import { radius, sizes, spacing, tones } from '../theme';
+import { radius, sizes, spacing, textGrowth, tones } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -49,7 +49,13 @@ export function Button({
     >
       {busy && <ActivityIndicator color={colours[ink]} />}
       {icon && !busy && <Icon name={icon} colour={ink} />}
-      <Text variant="strong" colour={ink} centred style={styles.label}>
+      <Text
+        variant="strong"
+        colour={ink}
+        centred
+        maxFontSizeMultiplier={textGrowth.control}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

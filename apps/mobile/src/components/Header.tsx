@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsInTabs } from '../hooks/useBottomInset';
 import { useStyles } from '../hooks/useTheme';
-import { sizes, spacing, type Theme } from '../theme';
+import { sizes, spacing, textGrowth, type Theme } from '../theme';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -24,9 +24,6 @@ export type HeaderProps = {
   /** Two at most. */
   actions?: HeaderAction[];
 };
-
-// Like the system's own bars, this one grows less than the text below it.
-const LARGEST_TEXT = 1.3;
 
 export function Header({ title, leading, actions = [] }: HeaderProps) {
   const styles = useStyles(stylesFor);
@@ -50,7 +47,7 @@ export function Header({ title, leading, actions = [] }: HeaderProps) {
           colour="onBrand"
           centred
           numberOfLines={1}
-          maxFontSizeMultiplier={LARGEST_TEXT}
+          maxFontSizeMultiplier={textGrowth.bar}
           style={styles.title}
         >
           {title}
@@ -70,7 +67,7 @@ function Action({ icon, label, ...press }: HeaderAction) {
   if (icon) return <IconButton icon={icon} label={label} colour="onBrand" size={24} {...press} />;
   return (
     <Touchable style={styles.wordAction} {...press}>
-      <Text variant="label" colour="onBrand" maxFontSizeMultiplier={LARGEST_TEXT}>
+      <Text variant="label" colour="onBrand" maxFontSizeMultiplier={textGrowth.bar}>
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../hooks/useTheme';
-import { radius, sizes, spacing, type Theme } from '../theme';
+import { radius, sizes, spacing, textGrowth, type Theme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,6 +33,7 @@ export function Pill({ label, onPress, selected, icon, trailingIcon, spokenLabel
           variant="label"
           colour={selected ? 'onPrimary' : 'text'}
           numberOfLines={1}
+          maxFontSizeMultiplier={textGrowth.control}
           style={styles.label}
         >
           {label}

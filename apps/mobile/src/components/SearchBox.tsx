@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useStyles, useTheme } from '../hooks/useTheme';
-import { inputText, radius, sizes, spacing, type Theme } from '../theme';
+import { inputText, radius, sizes, spacing, textGrowth, type Theme } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -10,7 +10,6 @@ type Props = {
   value: string;
   onChangeText: (text: string) => void;
   placeholder?: string;
-  autoFocus?: boolean;
   maxLength?: number;
   onSubmitEditing?: () => void;
 };
@@ -30,7 +29,7 @@ export function SearchBox({ label, placeholder = label, ...input }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={textGrowth.content}
         style={styles.input}
         {...input}
       />

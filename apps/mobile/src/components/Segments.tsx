@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../hooks/useTheme';
-import { fonts, radius, shadows, sizes, spacing, type Theme } from '../theme';
+import { fonts, radius, shadows, sizes, spacing, textGrowth, type Theme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -40,7 +40,7 @@ export function Segments<Value extends string>({
                 variant="label"
                 colour={chosen ? 'text' : 'mutedText'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={textGrowth.bar}
                 style={styles.label}
               >
                 {label}
@@ -49,7 +49,7 @@ export function Segments<Value extends string>({
                 <Text
                   variant="caption"
                   colour={chosen ? 'accent' : 'mutedText'}
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={textGrowth.bar}
                 >
                   {count}
                 </Text>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../hooks/useTheme';
-import { radius, spacing, type Theme } from '../theme';
+import { radius, spacing, textGrowth, type Theme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,7 +14,7 @@ export function SquareButton({ icon, label, ...press }: Props) {
   return (
     <Touchable aria-label={label} style={styles.button} {...press}>
       <Icon name={icon} size={22} colour="accent" />
-      <Text variant="caption" colour="accent" centred maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" colour="accent" centred maxFontSizeMultiplier={textGrowth.bar}>
         {label}
       </Text>
     </Touchable>

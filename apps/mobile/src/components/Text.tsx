@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
-import { textStyles, type ColourName, type TextVariant } from '../theme';
+import { textGrowth, textStyles, type ColourName, type TextVariant } from '../theme';
 
 type Props = TextProps & { variant?: TextVariant; colour?: ColourName; centred?: boolean };
 
@@ -8,7 +8,7 @@ export function Text({ variant = 'body', colour = 'text', centred, style, ...res
   const { colours } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={textGrowth.content}
       style={[
         textStyles[variant],
         { color: colours[colour], minWidth: 0 },

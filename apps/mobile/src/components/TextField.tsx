@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
-import { inputText, spacing } from '../theme';
+import { inputText, spacing, textGrowth } from '../theme';
 import { Field, fieldBoxStyle, type FieldProps } from './Field';
 
 /** The keyboard that each kind of value needs. */
@@ -24,8 +24,6 @@ export type TextFieldProps = FieldProps &
     kind?: keyof typeof KEYBOARDS;
     /** One line of text that takes more rows when it is long, so that all of it can be read. */
     wraps?: boolean;
-    /** Sits inside the box, before the text. */
-    leading?: ReactNode;
     /** Sits inside the box, after the text; usually an `IconButton`. */
     accessory?: ReactNode;
     ref?: Ref<TextInput>;
@@ -39,7 +37,6 @@ export function TextField({
   hint,
   kind = 'text',
   wraps,
-  leading,
   accessory,
   ...input
 }: TextFieldProps) {
@@ -48,11 +45,10 @@ export function TextField({
   return (
     <Field label={label} hideLabel={hideLabel} error={error} warning={warning} hint={hint}>
       <View style={fieldBoxStyle(theme, { error, warning, focused })}>
-        {leading}
         <TextInput
           accessibilityLabel={label}
           accessibilityHint={error ?? warning}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={textGrowth.content}
           placeholderTextColor={theme.colours.placeholder}
           cursorColor={theme.colours.accent}
           {...KEYBOARDS[kind]}

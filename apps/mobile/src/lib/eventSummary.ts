@@ -18,7 +18,7 @@ export function summariseEvent(
   const days = contacts.map((contact) => toDay(contact.created_at));
   const withTask = new Set(tasks.map((task) => task.contact_id));
   return {
-    contactCount: contacts.length,
+    contacts,
     companyCount: unique(companies).length,
     byDay: countsOf(days.sort()),
     byTeammate: countsOf(contacts.map((contact) => contact.owner_id)).sort(

@@ -31,7 +31,13 @@ function BoothForm({ booth }: { booth: BoothPage }) {
         place="logo"
         uploads={uploads}
       />
-      <FormTextField control={form.control} name="company_name" label="Company name" kind="name" />
+      <FormTextField
+        control={form.control}
+        name="company_name"
+        label="Company name"
+        kind="name"
+        wraps
+      />
       <FormTextField
         control={form.control}
         name="description"

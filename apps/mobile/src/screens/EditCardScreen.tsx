@@ -48,8 +48,8 @@ function CardForm({ card }: { card: DigitalCard }) {
         uploads={editor.uploads}
       />
       <FormTextField control={control} name="name" label="Name" kind="name" autoComplete="name" />
-      <FormTextField control={control} name="title" label="Job title" kind="name" />
-      <FormTextField control={control} name="company" label="Company" kind="name" />
+      <FormTextField control={control} name="title" label="Job title" kind="name" wraps />
+      <FormTextField control={control} name="company" label="Company" kind="name" wraps />
       <SectionTitle>How to reach you</SectionTitle>
       <FormTextField control={control} name="phone" label="Phone" kind="phone" autoComplete="tel" />
       <FormTextField

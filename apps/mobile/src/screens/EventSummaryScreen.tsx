@@ -1,11 +1,13 @@
-import { canWrite, memberName } from '@cardhaul/domain';
+import { canManage, canWrite, memberName } from '@cardhaul/domain';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Button } from '../components/Button';
+import { ExportSheet } from '../components/contacts/ExportSheet';
 import { EmptyState } from '../components/EmptyState';
 import { Bars } from '../components/eventSummary/Bars';
 import { FigureCards } from '../components/eventSummary/FigureCards';
 import { MissingFollowUps } from '../components/eventSummary/MissingFollowUps';
+import type { HeaderAction } from '../components/Header';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { OfflineBanner } from '../components/sync/OfflineBanner';
 import { Text } from '../components/Text';
@@ -14,6 +16,7 @@ import { useNow } from '../hooks/useNow';
 import { useRecord } from '../hooks/useRecord';
 import { useRecords } from '../hooks/useRecords';
 import { useRefresh } from '../hooks/useRefresh';
+import { useSheet } from '../hooks/useSheet';
 import { formatNearbyDay } from '../lib/dates';
 import { describeEvent } from '../lib/events';
 import { summariseEvent, type EventSummary } from '../lib/eventSummary';
@@ -29,6 +32,7 @@ export function EventSummaryScreen({ navigation, route }: ScreenProps<'EventSumm
   const contacts = useRecords('contacts');
   const tasks = useRecords('tasks');
   const refresh = useRefresh();
+  const exportSheet = useSheet();
   const summary = useMemo(
     () => summariseEvent(eventId, contacts, tasks),
     [eventId, contacts, tasks],
@@ -54,13 +58,27 @@ export function EventSummaryScreen({ navigation, route }: ScreenProps<'EventSumm
       onPress={() => navigation.navigate('EditTask', { contactIds })}
     />
   );
+  const mayExport = canManage(role) && summary.contacts.length > 0;
+  const exportAll: HeaderAction = {
+    icon: 'share-outline',
+    label: 'Export contacts',
+    onPress: exportSheet.open,
+  };
+
   return (
-    <ScrollScreen title={TITLE} banner={<OfflineBanner />} footer={assignAll} refresh={refresh}>
+    <ScrollScreen
+      title={TITLE}
+      actions={mayExport ? [exportAll] : []}
+      banner={<OfflineBanner />}
+      footer={assignAll}
+      refresh={refresh}
+    >
       <View>
         <Text variant="title">{event.name}</Text>
         <Text colour="mutedText">{describeEvent(event)}</Text>
       </View>
       <Results summary={summary} />
+      <ExportSheet {...exportSheet.props} contacts={summary.contacts} />
     </ScrollScreen>
   );
 }
@@ -68,7 +86,7 @@ export function EventSummaryScreen({ navigation, route }: ScreenProps<'EventSumm
 function Results({ summary }: { summary: EventSummary }) {
   const members = useRecords('members');
   const now = useNow();
-  if (summary.contactCount === 0) {
+  if (summary.contacts.length === 0) {
     return (
       <EmptyState
         icon="bar-chart-outline"

@@ -1,5 +1,6 @@
 import { canWrite } from '@cardhaul/domain';
 import { EmptyState } from '../components/EmptyState';
+import { OpenPileButton } from '../components/scan/OpenPileButton';
 import { Scanner } from '../components/scan/Scanner';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { useMembership } from '../hooks/useMembership';
@@ -15,7 +16,9 @@ export function ScanScreen(tab: TabProps<'Scan'>) {
         tone="neutral"
         title="Read-only access"
         message="You can search and read the team's contacts. To scan cards, ask an admin to make you a member."
-      />
+      >
+        <OpenPileButton />
+      </EmptyState>
     </ScrollScreen>
   );
 }

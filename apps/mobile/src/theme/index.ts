@@ -3,7 +3,7 @@ import { darkColours, lightColours, type Colours } from './colours';
 export { tones, type ColourName, type Tone } from './colours';
 export { shadows } from './shadows';
 export { radius, sizes, spacing } from './sizes';
-export { fonts, inputText, textStyles, type TextVariant } from './typography';
+export { fonts, inputText, textGrowth, textStyles, type TextVariant } from './typography';
 
 export type Theme = { scheme: 'light' | 'dark'; colours: Colours };
 

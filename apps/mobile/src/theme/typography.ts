@@ -17,6 +17,9 @@ export const textStyles = {
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** How far the phone's text size may enlarge text. Fixed bars and buttons must leave room to read. */
+export const textGrowth = { content: 2, control: 1.5, bar: 1.3 } as const;
+
 export type TextVariant = keyof typeof textStyles;
 
 /** A text input inside a box that draws the focus. A line height would push iOS's text off centre. */

@@ -10,7 +10,7 @@ const metInMarch = (day, hour) =>
 test("another event's contacts are not counted", () => {
   const contacts = [metAtShow(), metAtShow({ event_id: 'other' })];
 
-  assert.equal(summariseEvent('show', contacts, []).contactCount, 1);
+  assert.equal(summariseEvent('show', contacts, []).contacts.length, 1);
 });
 
 test("contacts are counted by the phone's own days, in order", () => {

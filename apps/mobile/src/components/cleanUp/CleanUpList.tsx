@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRefresh } from '../../hooks/useRefresh';
 import { spacing } from '../../theme';
@@ -29,7 +29,8 @@ export function CleanUpList<Item>({ title, introduction, empty, ...list }: Props
       <FlashList
         {...list}
         {...refresh}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+        ItemSeparatorComponent={Gap}
         ListHeaderComponent={
           <Text variant="detail" colour="mutedText" style={styles.introduction}>
             {introduction}
@@ -40,4 +41,9 @@ export function CleanUpList<Item>({ title, introduction, empty, ...list }: Props
   );
 }
 
-const styles = StyleSheet.create({ introduction: { padding: spacing.lg } });
+const Gap = () => <View style={styles.gap} />;
+
+const styles = StyleSheet.create({
+  introduction: { paddingVertical: spacing.lg },
+  gap: { height: spacing.md },
+});

@@ -1,4 +1,4 @@
-import { RESTORE_DAYS, contactLabel } from '@cardhaul/domain';
+import { contactLabel, RESTORE_DAYS } from '@cardhaul/domain';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { StyleSheet, View } from 'react-native';
 import type { DeletedContact } from '../../hooks/useDeletedContacts';
@@ -16,7 +16,7 @@ export function DeletedCard({ contact, onRestore }: Props) {
   const { now } = useServices();
   const daysLeft = RESTORE_DAYS - differenceInDays(now(), contact.deleted_at);
   return (
-    <Card flush style={styles.card}>
+    <Card flush>
       <ContactRow contact={contact} />
       <Divider />
       <View style={styles.foot}>
@@ -35,7 +35,6 @@ export function DeletedCard({ contact, onRestore }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   foot: {
     flexDirection: 'row',
     flexWrap: 'wrap',

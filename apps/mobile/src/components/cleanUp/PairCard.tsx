@@ -14,7 +14,7 @@ type Props = { pair: DuplicatePair<Contact>; onPress: () => void };
 
 export function PairCard({ pair, onPress }: Props) {
   return (
-    <Touchable onPress={onPress} style={styles.pair}>
+    <Touchable onPress={onPress}>
       <Card flush>
         <View style={styles.heading}>
           <StatusPill label={duplicateReason(pair)} tone="amber" />
@@ -34,7 +34,6 @@ export function PairCard({ pair, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  pair: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,7 +11,7 @@ import { Touchable } from '../Touchable';
 
 type Props = { contact: Contact };
 
-const PHOTO_HEIGHT = 132;
+const PHOTO_HEIGHT = 148;
 
 /** The contact's cards, lying over the edge of the header's colour. */
 export function CardPhotos({ contact }: Props) {

@@ -8,7 +8,8 @@ import { Text } from '../Text';
 
 type Props = { summary: EventSummary };
 
-export function FigureCards({ summary: { contactCount, companyCount, withoutFollowUp } }: Props) {
+export function FigureCards({ summary: { contacts, companyCount, withoutFollowUp } }: Props) {
+  const contactCount = contacts.length;
   const followedUp = Math.floor((100 * (contactCount - withoutFollowUp.length)) / contactCount);
   return (
     <View style={styles.cards}>

@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useStyles, useTheme } from '../../hooks/useTheme';
 import { useVoiceRecorder, type Recording } from '../../hooks/useVoiceRecorder';
-import { inputText, sizes, spacing, type Theme } from '../../theme';
+import { inputText, sizes, spacing, textGrowth, type Theme } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { RecordingBar } from './RecordingBar';
@@ -52,7 +52,7 @@ export function NoteComposer({ onText, onVoice }: Props) {
           multiline
           numberOfLines={draft ? undefined : 1}
           maxLength={LIMITS.noteText}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={textGrowth.content}
           value={draft}
           onChangeText={setDraft}
           style={styles.input}

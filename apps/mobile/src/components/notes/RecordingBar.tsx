@@ -2,7 +2,7 @@ import { LIMITS } from '@cardhaul/domain';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../hooks/useTheme';
 import { formatSeconds } from '../../lib/seconds';
-import { radius, sizes, spacing, type Theme } from '../../theme';
+import { radius, sizes, spacing, textGrowth, type Theme } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -25,7 +25,7 @@ export function RecordingBar({ seconds, onSave, onDiscard }: Props) {
         <Text variant="label" numberOfLines={1} style={styles.state}>
           Recording
         </Text>
-        <Text variant="label" maxFontSizeMultiplier={1.4} style={styles.time}>
+        <Text variant="label" maxFontSizeMultiplier={textGrowth.bar} style={styles.time}>
           {formatSeconds(seconds)} / {formatSeconds(LIMITS.voiceNoteSeconds)}
         </Text>
       </View>

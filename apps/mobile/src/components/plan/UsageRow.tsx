@@ -9,11 +9,10 @@ type Props = { icon: IconName; label: string; allowance: Allowance };
 
 export function UsageRow({ icon, label, allowance }: Props) {
   const { used, limit } = allowance;
-  if (limit === null)
-    return <Row icon={icon} label={label} detail="No limit" value={String(used)} />;
+  if (limit === null) return <Row icon={icon} label={label} detail={`${used}, with no limit`} />;
   return (
     <View>
-      <Row icon={icon} label={label} value={`${used} of ${limit}`} />
+      <Row icon={icon} label={label} detail={`${used} of ${limit}`} />
       <View style={styles.bar}>
         <ProgressBar
           value={used / limit}

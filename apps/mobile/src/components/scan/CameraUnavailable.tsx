@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useAction } from '../../hooks/useAction';
 import type { Capture } from '../../hooks/useCapture';
-import { useScans } from '../../hooks/useScans';
 import { useServices } from '../../hooks/useServices';
-import { plural } from '../../lib/plural';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
+import { OpenPileButton } from './OpenPileButton';
 
 type Props = { reason: 'denied' | 'failed'; capture: Capture; onRetry: () => void };
 
@@ -22,8 +20,6 @@ const EXPLANATIONS = {
 };
 
 export function CameraUnavailable({ reason, capture, onRetry }: Props) {
-  const navigation = useNavigation();
-  const scans = useScans();
   const openSettings = useAction("Couldn't open Settings", useServices().links.openSettings);
   return (
     <EmptyState icon="camera-outline" {...EXPLANATIONS[reason]}>
@@ -41,13 +37,7 @@ export function CameraUnavailable({ reason, capture, onRetry }: Props) {
       {capture.awaitsBack && (
         <Button variant="plain" label="Skip the back" onPress={capture.skipBack} />
       )}
-      {scans.length > 0 && (
-        <Button
-          variant="plain"
-          label={`Open the pile, ${plural(scans.length, 'scan')}`}
-          onPress={() => navigation.navigate('Pile')}
-        />
-      )}
+      <OpenPileButton />
     </EmptyState>
   );
 }

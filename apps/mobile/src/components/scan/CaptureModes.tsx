@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { CaptureMode } from '../../hooks/useCapture';
 import { useStyles } from '../../hooks/useTheme';
-import { radius, sizes, spacing, type Theme } from '../../theme';
+import { radius, sizes, spacing, textGrowth, type Theme } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -29,7 +29,7 @@ export function CaptureModes({ value, onChange }: Props) {
             <Text
               variant="label"
               colour={mode === value ? 'black' : 'white'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={textGrowth.bar}
             >
               {label}
             </Text>

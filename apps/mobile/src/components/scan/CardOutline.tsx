@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../hooks/useTheme';
-import { radius, spacing, type Theme } from '../../theme';
+import { radius, spacing, textGrowth, type Theme } from '../../theme';
 import { Text } from '../Text';
 
 type Props = { hint: string; highlighted: boolean };
@@ -18,7 +18,13 @@ export function CardOutline({ hint, highlighted }: Props) {
         <View style={styles.shade} />
         <View style={[styles.outline, highlighted && styles.highlighted]} />
       </View>
-      <Text aria-live="polite" variant="label" colour="white" centred maxFontSizeMultiplier={1.3}>
+      <Text
+        aria-live="polite"
+        variant="label"
+        colour="white"
+        centred
+        maxFontSizeMultiplier={textGrowth.bar}
+      >
         {hint}
       </Text>
     </View>

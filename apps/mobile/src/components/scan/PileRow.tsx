@@ -1,13 +1,12 @@
 import { contactLabel } from '@cardhaul/domain';
-import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { formatMoment } from '../../lib/dates';
 import type { PileEntry, PileGroup } from '../../lib/pile';
 import { plural } from '../../lib/plural';
-import { spacing, type ColourName } from '../../theme';
+import type { ColourName } from '../../theme';
 import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { ScanThumbnail } from './ScanThumbnail';
 
 type Props = { entry: PileEntry; onPress: () => void };
@@ -27,35 +26,24 @@ export function PileRow({ entry: { scan, fields, group, remark }, onPress }: Pro
     scan.notes.length > 0 && plural(scan.notes.length, 'note'),
   ].filter(Boolean);
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <ScanThumbnail scan={scan} width={68} height={44} />
-      <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1}>
-          {title}
+    <ListRow
+      onPress={onPress}
+      leading={<ScanThumbnail scan={scan} width={68} height={44} />}
+      trailing={<Icon name="chevron-forward" size={18} colour="outline" />}
+    >
+      <Text variant="strong" numberOfLines={2}>
+        {title}
+      </Text>
+      {details.length > 0 && (
+        <Text variant="detail" colour="mutedText" numberOfLines={1}>
+          {details.join(' · ')}
         </Text>
-        {details.length > 0 && (
-          <Text variant="detail" colour="mutedText" numberOfLines={1}>
-            {details.join(' · ')}
-          </Text>
-        )}
-        {remark ? (
-          <Text variant="label" colour={REMARK_COLOURS[group]} numberOfLines={2}>
-            {remark}
-          </Text>
-        ) : null}
-      </View>
-      <Icon name="chevron-forward" size={18} />
-    </Touchable>
+      )}
+      {remark ? (
+        <Text variant="label" colour={REMARK_COLOURS[group]} numberOfLines={2}>
+          {remark}
+        </Text>
+      ) : null}
+    </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  words: { flex: 1 },
-});

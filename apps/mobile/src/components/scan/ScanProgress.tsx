@@ -26,7 +26,7 @@ export function ScanProgress({ scan }: Props) {
   }
   return (
     <Notice
-      icon="cloud-offline-outline"
+      icon={scan.waiting === 'offline' ? 'cloud-offline-outline' : 'hourglass-outline'}
       title={waitRemark(scan)}
       message="The photo is safe on this phone, and will be read by itself. Add a note while you remember."
     />

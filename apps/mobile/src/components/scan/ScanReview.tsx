@@ -1,7 +1,8 @@
 import { canWrite } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInRight } from 'react-native-reanimated';
 import { useScanReview, type ReviewExits } from '../../hooks/useScanReview';
 import type { ScanJob } from '../../sync/scans/scanJob';
 import { spacing } from '../../theme';
@@ -51,10 +52,10 @@ export function ScanReview({ scan, saveLabel, onAddBack, ...exits }: Props) {
         </RoleGate>
       }
     >
-      <View style={styles.card}>
+      <Animated.View entering={FadeInRight} style={styles.card}>
         <ScanPhotos scan={scan} />
         <ScanPills scan={scan} card="this card" onAddBack={onAddBack} />
-      </View>
+      </Animated.View>
       {showsForm ? (
         <>
           <MatchCards form={form} onSave={save.run} />

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useScans } from '../../hooks/useScans';
 import { useStyles } from '../../hooks/useTheme';
 import { plural } from '../../lib/plural';
-import { radius, spacing, type Theme } from '../../theme';
+import { radius, spacing, textGrowth, type Theme } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -36,9 +37,11 @@ export function ShutterBar({ ready, onShutter, onImport, onOpenPile }: Props) {
       >
         {newest ? (
           <>
-            <ScanThumbnail scan={newest} width={SIDE_BUTTON} height={SIDE_BUTTON} />
+            <Animated.View key={newest.id} entering={ZoomIn}>
+              <ScanThumbnail scan={newest} width={SIDE_BUTTON} height={SIDE_BUTTON} />
+            </Animated.View>
             <View style={styles.count}>
-              <Text variant="caption" colour="black" maxFontSizeMultiplier={1.3}>
+              <Text variant="caption" colour="black" maxFontSizeMultiplier={textGrowth.bar}>
                 {scans.length}
               </Text>
             </View>

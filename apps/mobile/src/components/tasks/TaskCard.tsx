@@ -93,7 +93,7 @@ function Fact({ icon, words, colour = 'mutedText' }: FactProps) {
   return (
     <View style={styles.fact}>
       <Icon name={icon} size={14} colour={colour} />
-      <Text variant="detail" colour={colour} numberOfLines={1} style={styles.factWords}>
+      <Text variant="detail" colour={colour} style={styles.factWords}>
         {words}
       </Text>
     </View>

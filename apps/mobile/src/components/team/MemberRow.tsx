@@ -5,9 +5,9 @@ import { ROLE_NAMES } from '../../lib/members';
 import { spacing } from '../../theme';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
 import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 type Props = { member: Member; isYou: boolean; busy: boolean; onPress?: () => void };
 
@@ -20,50 +20,32 @@ function Standing({ member: { role, status } }: Pick<Props, 'member'>) {
 export function MemberRow({ member, isYou, busy, onPress }: Props) {
   const { colours } = useTheme();
   const name = memberName(member);
-  const person = (
-    <>
-      <Avatar name={name} />
-      <View style={styles.words}>
-        <View style={styles.heading}>
-          <Text variant="strong" style={styles.name}>
-            {isYou ? `${name} (you)` : name}
-          </Text>
-          <Standing member={member} />
-        </View>
-        <Text variant="detail" colour="mutedText" numberOfLines={1}>
-          {member.email}
-        </Text>
-      </View>
-    </>
+  const trailing = busy ? (
+    <ActivityIndicator color={colours.accent} />
+  ) : (
+    <Icon name="ellipsis-horizontal" colour="outline" />
   );
-  if (!onPress) {
-    return (
-      <View accessible style={styles.row}>
-        {person}
-      </View>
-    );
-  }
   return (
-    <Touchable aria-busy={busy} onPress={onPress} style={styles.row}>
-      {person}
-      {busy ? (
-        <ActivityIndicator color={colours.accent} />
-      ) : (
-        <Icon name="ellipsis-horizontal" colour="outline" />
-      )}
-    </Touchable>
+    <ListRow
+      aria-busy={busy}
+      onPress={onPress}
+      leading={<Avatar name={name} />}
+      trailing={onPress && trailing}
+    >
+      <View style={styles.heading}>
+        <Text variant="strong" style={styles.name}>
+          {isYou ? `${name} (you)` : name}
+        </Text>
+        <Standing member={member} />
+      </View>
+      <Text variant="detail" colour="mutedText" numberOfLines={1}>
+        {member.email}
+      </Text>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  words: { flex: 1 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexShrink: 1 },
 });
