@@ -1,3 +1,4 @@
+import { parseBadgeCode } from '@cardhaul/domain';
 import type { CardPhoto, CardToRead, ReadCard } from './card';
 import { readFields } from './fields/readFields';
 import type { Models } from './image/models';
@@ -11,10 +12,13 @@ export async function readCard(card: CardToRead, models: Models): Promise<ReadCa
   const back = card.back && (await readSide(card.back, models, region));
 
   const lines = back ? [front.lines, back.lines] : [front.lines];
-  const code = card.code ?? front.codes[0] ?? back?.codes[0];
+  const code = card.code ?? mostTelling([...front.codes, ...(back?.codes ?? [])]);
   if (lines.flat().length === 0 && !code) throw new ReaderError('no-text');
 
   const photos: CardPhoto[] = [{ side: 'front', ...front.photo }];
   if (back) photos.push({ side: 'back', ...back.photo });
   return { ...readFields(lines, { region, code }), photos };
 }
+
+const mostTelling = (codes: string[]) =>
+  codes.find((code) => parseBadgeCode(code).kind === 'contact') ?? codes[0];

@@ -12,6 +12,9 @@ export type WorkerSettings = {
 export type WorkerRequest = CardToRead | 'stop';
 export type WorkerAnswer = { card: ReadCard } | { failure: ReaderFailure };
 
+/** Far more than a card needs. With no limit, garbage piles up before it is collected. */
+const HEAP_LIMIT = { maxOldGenerationSizeMb: 256 };
+
 /** A worker thread that reads one card at a time, and is replaced if it dies or hangs. */
 export class ReaderThread {
   private worker?: Worker;
@@ -46,7 +49,11 @@ export class ReaderThread {
 
   private start(): Worker {
     const { file, execArgv } = this.settings;
-    const worker = new Worker(file, { execArgv, workerData: this.settings });
+    const worker = new Worker(file, {
+      execArgv,
+      resourceLimits: HEAP_LIMIT,
+      workerData: this.settings,
+    });
     const forget = () => {
       if (this.worker === worker) this.worker = undefined;
     };

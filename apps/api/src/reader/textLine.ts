@@ -1,6 +1,7 @@
 /**
  * One run of print. Columns that share a baseline are separate lines. The box is in pixels of the
- * photo once it is upright and level, so boxes can be compared without minding any tilt.
+ * photo once it is upright and level, so boxes can be compared without minding any tilt. The origin
+ * is arbitrary.
  */
 export type TextLine = {
   text: string;

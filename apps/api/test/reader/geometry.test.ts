@@ -10,7 +10,8 @@ const PHOTO = { width: 1600, height: 1200 };
 const box = (x, y, length, angle = 0) => ({ x, y, length, thickness: 40, angle });
 
 /** Rows that run out of the photo on its left. */
-const cutOffRows = (angle) => [0, 1, 2, 3, 4, 5].map((row) => box(100, 300 + 50 * row, 200, angle));
+const cutOffRows = (angle) =>
+  Array.from({ length: 12 }, (_, row) => box(100, 300 + 50 * row, 200, angle));
 
 describe('finding lines', () => {
   it('does not join the end of one row of pixels to the start of the next', () => {

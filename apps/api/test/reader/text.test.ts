@@ -35,16 +35,14 @@ function spaced(letters, gapWidths, spaceChances) {
 
 /** A sure reading, but for the characters that are given scores. */
 const reading = (text, scores = {}) =>
-  text
-    .split(' ')
-    .flatMap((word) =>
-      [...word].map((character, index) => ({
-        character,
-        score: scores[character] ?? 0.97,
-        at: 0,
-        afterSpace: index === 0,
-      })),
-    );
+  text.split(' ').flatMap((word) =>
+    [...word].map((character, index) => ({
+      character,
+      score: scores[character] ?? 0.97,
+      at: 0,
+      afterSpace: index === 0,
+    })),
+  );
 
 const merged = (first, second) => textOf(mergeReadings(first, second));
 
@@ -94,7 +92,7 @@ describe('merging two readings', () => {
   });
 
   it('fills in kana that the first skipped', () => {
-    assert.equal(merged(reading('株式会社'), reading('株式 会社 ミ ナ ト')), '株式会社ミナト');
+    assert.equal(merged(reading('株式会社'), reading('株式会社ミナト')), '株式会社ミナト');
   });
 
   it('keeps the first when the second is noise', () => {

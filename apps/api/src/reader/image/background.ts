@@ -2,7 +2,7 @@ import { angleBetween, endsOf, isLong, mainAxis, offsetFrom, type Box, type Poin
 
 type Size = { width: number; height: number };
 
-const LEAST_LINES_CUT_OFF = 5;
+const LEAST_LINES_CUT_OFF = 8;
 const DEGREE = Math.PI / 180;
 
 /**

@@ -22,3 +22,5 @@ export const withScoreAtMost = (glyph: Glyph, score: number): Glyph => ({
   ...glyph,
   score: Math.min(glyph.score, score),
 });
+
+export const isHan = ({ character }: Glyph) => /\p{sc=Han}/u.test(character);

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { loadTesseract, type Tesseract } from './tesseract';
 import { CHANNELS, type Picture } from './photo';
 import { streamline } from './streamline';
+import { loadTesseract, type Tesseract } from './tesseract';
 
 /** A neural network that looks at one picture. */
 export type Model = (picture: Picture) => Promise<Float32Array>;

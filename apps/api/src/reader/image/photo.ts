@@ -2,6 +2,9 @@ import { LIMITS, PHOTO } from '@cardhaul/domain';
 import sharp, { type Sharp } from 'sharp';
 import { ReaderError } from '../readerError';
 
+// No photo is worked on twice, so sharp's cache would only hold on to memory.
+sharp.cache(false);
+
 export const CHANNELS = 3;
 
 /** Red, green and blue bytes, row by row. */

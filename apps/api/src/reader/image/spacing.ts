@@ -1,3 +1,4 @@
+import { hasEastAsian } from '../fields/scripts';
 import type { DecodedGlyph } from './decode';
 import type { Glyph } from './glyph';
 import { centreOf, sizeOf, type Span } from './span';
@@ -18,8 +19,10 @@ export function placeSpaces(glyphs: DecodedGlyph[], gaps: Span[], printHeight: n
 
   return glyphs.map(({ spaceChance, ...glyph }, index) => {
     const extra = (widths[index] ?? 0) - 1.25 * letterGap;
-    const isSure = spaceChance > 0.3 && letterGap < LETTER_SPACED;
-    const isLikely = spaceChance > 0.01 && extra > 0.12;
+    // Narrow kana stand in the same square as any other character, which leaves room beside them.
+    const isRoomy = letterGap > LETTER_SPACED || hasEastAsian(glyph.character);
+    const isSure = spaceChance > 0.3 && !isRoomy;
+    const isLikely = spaceChance > 0.01 && extra > (isRoomy ? 0.17 : 0.12);
     return { ...glyph, afterSpace: isSure || isLikely || extra > 0.45 };
   });
 }

@@ -13,17 +13,22 @@ export type TesseractModel =
 export type Tesseract = (ink: Ink, model: TesseractModel) => Glyph[];
 
 type Word = { symbols: { text: string; confidence: number; bbox: { x0: number; x1: number } }[] };
-type Page = { blocks: { paragraphs: { lines: { words: Word[] }[] }[] }[] };
+type TesseractLine = { text: string; words: Word[] };
+type Page = { blocks: { paragraphs: { lines: TesseractLine[] }[] }[] };
 
 const PADDING = 12;
+/** Rows beyond the print that are kept, for accents and hooks. */
+const ROOM = { above: 11, below: 5 };
 const NEURAL_ENGINE = 1;
 const SINGLE_LINE = 7;
 const SETTINGS = [
   `tessedit_pageseg_mode ${SINGLE_LINE}`,
   'tessedit_do_invert 0',
+  'preserve_interword_spaces 1',
   'user_defined_dpi 300',
 ];
 
+/** Uses the engine without tesseract.js, which would start a thread and a heap for each language. */
 export async function loadTesseract(): Promise<Tesseract> {
   const core = await createCore({ print() {}, printErr() {} });
   core.FS.writeFile('/settings', SETTINGS.join('\n'));
@@ -47,7 +52,11 @@ export async function loadTesseract(): Promise<Tesseract> {
     core.FS.writeFile('/input', toGreymap(ink));
     engine.SetImageFile(1, 0);
     engine.Recognize(null);
-    return glyphsOf(JSON.parse(engine.GetJSONText()) as Page);
+    const { blocks } = JSON.parse(engine.GetJSONText()) as Page;
+    return blocks
+      .flatMap(({ paragraphs }) => paragraphs)
+      .flatMap(({ lines }) => lines)
+      .flatMap(glyphsOf);
   };
 }
 
@@ -55,24 +64,24 @@ export async function loadTesseract(): Promise<Tesseract> {
 function toGreymap({ amounts, width, rows }: Ink): Buffer {
   const paddedWidth = width + 2 * PADDING;
   const greys = Buffer.alloc(paddedWidth * STRIP_HEIGHT, 255);
-  for (let y = Math.max(0, rows.start - 11); y < Math.min(STRIP_HEIGHT, rows.end + 5); y += 1) {
+  const bottom = Math.min(STRIP_HEIGHT, rows.end + ROOM.below);
+  for (let y = Math.max(0, rows.start - ROOM.above); y < bottom; y += 1) {
     const row = amounts.subarray(y * width, (y + 1) * width).map((amount) => 255 * (1 - amount));
     greys.set(row, y * paddedWidth + PADDING);
   }
   return Buffer.concat([Buffer.from(`P5 ${paddedWidth} ${STRIP_HEIGHT} 255\n`), greys]);
 }
 
-function glyphsOf({ blocks }: Page): Glyph[] {
-  const lines = blocks.flatMap((block) => block.paragraphs).flatMap(({ lines }) => lines);
-  return lines
-    .flatMap(({ words }) => words)
-    .flatMap(({ symbols }) =>
-      symbols.map(({ text, confidence, bbox }, index) => ({
-        character: text,
-        // Its confidence is on a logarithmic scale, where 99 is sure and 94 is a toss-up.
-        score: Math.min(1, Math.exp((confidence - 99.2) / 8)),
-        at: (bbox.x0 + bbox.x1) / 2,
-        afterSpace: index === 0,
-      })),
-    );
+function glyphsOf({ text, words }: TesseractLine): Glyph[] {
+  // Tesseract makes a word of nearly every East Asian character. Only the text has the real spaces.
+  const spaced = text.match(/ *\S/gu) ?? [];
+  return words
+    .flatMap(({ symbols }) => symbols)
+    .map(({ text: character, confidence, bbox }, index) => ({
+      character,
+      // Its confidence is on a logarithmic scale, where 99 is sure and 94 is a toss-up.
+      score: Math.min(1, Math.exp((confidence - 99.2) / 8)),
+      at: (bbox.x0 + bbox.x1) / 2 - PADDING,
+      afterSpace: spaced[index]?.startsWith(' ') ?? false,
+    }));
 }

@@ -10,7 +10,7 @@ export type MarkShape = 'dot' | 'acute' | 'grave' | 'wide' | 'ring' | 'hook';
 
 /** How many columns a mark may lie from its letter. */
 const REACH = 20;
-const LEAST_PIXELS = 6;
+const PIXELS = { least: 6, most: 300 };
 
 const HAS_TAIL = /[gjpqyQJ,;()/|@_]/;
 const HAS_DOT = /[ij'’"*°:®™]/;
@@ -23,10 +23,10 @@ export function findMarks({ ink, glyphs }: Line): Map<Glyph, MarkShape> {
   const { floating, standing } = upperHalf(ink);
   for (const [glyph, pixels] of byGlyph(floating, glyphs, HAS_DOT)) {
     // A serif that has broken off a thin capital also floats, but no higher than the letter.
-    const top = bottomOf(pixels) - 1;
+    const foot = bottomOf(pixels) - 1;
     const isSerif =
       /\p{Lu}/u.test(glyph.character) &&
-      standing.some(({ x, y }) => y < top && Math.abs(x - glyph.at) < REACH);
+      standing.some(({ x, y }) => y < foot && Math.abs(x - glyph.at) < REACH);
     if (!isSerif) marks.set(glyph, shapeOf(pixels, capitalHeight(ink)));
   }
   return marks;
@@ -58,14 +58,16 @@ const bottomOf = (pixels: Point[]) => pixels.reduce((bottom, { y }) => Math.max(
 /** Gives each patch to the nearest glyph, favouring those that have such a part anyway. */
 function byGlyph(patches: Point[][], glyphs: Glyph[], favoured: RegExp): Map<Glyph, Point[]> {
   const found = new Map<Glyph, Point[]>();
-  for (const pixels of patches.filter(({ length }) => length >= LEAST_PIXELS && length < 300)) {
+  for (const pixels of patches.filter(
+    ({ length }) => length >= PIXELS.least && length <= PIXELS.most,
+  )) {
     const x = mean(pixels.map((pixel) => pixel.x));
     const glyph = highest(
       glyphs,
       ({ at, character }) => (favoured.test(character) ? 4 : 0) - Math.abs(at - x),
     );
-    if (glyph && Math.abs(glyph.at - x) < REACH)
-      found.set(glyph, [...(found.get(glyph) ?? []), ...pixels]);
+    if (!glyph || Math.abs(glyph.at - x) >= REACH) continue;
+    found.set(glyph, [...(found.get(glyph) ?? []), ...pixels]);
   }
   return found;
 }
@@ -74,8 +76,8 @@ function shapeOf(pixels: Point[], letterHeight: number): MarkShape {
   const { length: width, thickness: height } = boxAround(pixels, 0);
   const stroke = boxAround(pixels, longAxis(pixels));
   const isSlanted = Math.abs(stroke.angle) > 0.3 && Math.abs(stroke.angle) < 1.25;
-  if (isSlanted && stroke.length > 1.35 * stroke.thickness && stroke.length > 0.22 * letterHeight)
-    return stroke.angle < 0 ? 'acute' : 'grave';
+  const isSlender = stroke.length > Math.max(1.35 * stroke.thickness, 0.22 * letterHeight);
+  if (isSlanted && isSlender) return stroke.angle < 0 ? 'acute' : 'grave';
   if (width > 1.3 * height && width > 0.26 * letterHeight) return 'wide';
   return height > 0.25 * letterHeight ? 'ring' : 'dot';
 }

@@ -1,7 +1,7 @@
 import { foldText } from '@cardhaul/domain';
 import { diffArrays } from 'diff';
-import { hasEastAsian } from '../fields/scripts';
 import {
+  isHan,
   isLetterOrDigit,
   lowestScore,
   meanScore,
@@ -41,6 +41,8 @@ export function mergeReadings(first: Glyph[], second: Glyph[]): Glyph[] {
 /** A letter beyond A to Z, or Japan's postcode sign. */
 export const isSpecial = ({ character }: Glyph) => /[^\p{ASCII}\P{L}]|〒/u.test(character);
 
+const isBeyondRecogniser = (glyph: Glyph) => isSpecial(glyph) && !isHan(glyph);
+
 /** Both saw the same letter, but only Tesseract sees its accent. */
 function confirm(first: Glyph, second = first): Glyph {
   if (second.character !== first.character && isSpecial(second) && second.score > BELIEVABLE) {
@@ -58,7 +60,7 @@ function settle(dispute: Dispute, isSecondSure: boolean): Glyph[] {
 function secondWins({ first, second }: Dispute, isSecondSure: boolean): boolean {
   if (second.some(isSpecial)) {
     // The recogniser is confidently wrong about letters that it lacks: "B" for ß, "t" for ł.
-    const handicap = first.every(isSpecial) ? 0.1 : 0.3;
+    const handicap = second.some(isBeyondRecogniser) ? 0.3 : 0.1;
     return meanScore(second) > Math.max(BELIEVABLE, meanScore(first) - handicap);
   }
   if (!isSecondSure || ![...first, ...second].some(isLetterOrDigit)) return false;
@@ -68,17 +70,12 @@ function secondWins({ first, second }: Dispute, isSecondSure: boolean): boolean 
 
 /** Both could have written what the other did, and both were fairly sure of their own. */
 function isClose({ first, second }: Dispute): boolean {
-  const isFair = first.some(isSpecial) === second.some(isSpecial);
+  const isFair = first.length === second.length && !second.some(isBeyondRecogniser);
   return isFair && meanScore(first) > 0.65 && meanScore(first) < 0.9 && meanScore(second) > 0.65;
 }
 
-function spacedAsFirst({ first, second }: Dispute): Glyph[] {
-  return second.map((glyph, index) => {
-    // Tesseract takes nearly every East Asian character for a word.
-    const afterSpace = glyph.afterSpace && !hasEastAsian(glyph.character);
-    return {
-      ...glyph,
-      afterSpace: index === 0 ? (first[0]?.afterSpace ?? afterSpace) : afterSpace,
-    };
-  });
+function spacedAsFirst({ first: [replaced], second }: Dispute): Glyph[] {
+  return second.map((glyph, index) =>
+    index === 0 && replaced ? { ...glyph, afterSpace: replaced.afterSpace } : glyph,
+  );
 }
