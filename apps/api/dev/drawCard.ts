@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import sharp from 'sharp';
 
-export type CardDetails = {
+type CardDetails = {
   name: string;
   jobTitle?: string;
   company?: string;

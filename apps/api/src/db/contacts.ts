@@ -5,6 +5,7 @@ import {
   RESTAMP,
   STAMP_COLUMNS,
   SYNCED_COLUMNS,
+  findRecord,
   stampValues,
   type Draft,
   type Stamp,
@@ -17,6 +18,7 @@ const OWN_COLUMNS = `first_name, last_name, job_title, company, emails, phones, 
   event_id, tag_ids, custom_values, images, distinct_from, status, merged_into, deleted_at,
   source, owner_id, dedupe_key`;
 const COLUMNS = `${SYNCED_COLUMNS}, ${OWN_COLUMNS}`;
+const SOURCE = { table: 'contacts', columns: COLUMNS };
 
 // The team is part of each key. Given `team_id` to filter on, PostgreSQL would read a whole team
 // that is still missing from its statistics, rather than search the keys.
@@ -24,18 +26,9 @@ const teamMatchKeys = (teamId: string, fields: ContactFields) =>
   matchKeys(fields).map((key) => `${teamId} ${key}`);
 
 export const pullContacts = (scope: TeamScope, since: unknown) =>
-  pullPage<Contact>(scope, { table: 'contacts', columns: COLUMNS }, since);
+  pullPage<Contact>(scope, SOURCE, since);
 
-export async function findContact(
-  { db, teamId }: TeamScope,
-  id: string,
-): Promise<Contact | undefined> {
-  const { rows } = await db.query<Contact>(
-    `SELECT ${COLUMNS} FROM contacts WHERE team_id = $1 AND id = $2`,
-    [teamId, id],
-  );
-  return rows[0];
-}
+export const findContact = (scope: TeamScope, id: string) => findRecord<Contact>(scope, SOURCE, id);
 
 /** The contacts that these ids lead to after every merge since. They may be deleted ones. */
 export async function findSurvivors({ db, teamId }: TeamScope, ids: string[]): Promise<Contact[]> {

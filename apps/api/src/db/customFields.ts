@@ -5,15 +5,20 @@ import {
   RESTAMP,
   STAMP_COLUMNS,
   SYNCED_COLUMNS,
+  findRecord,
   stampValues,
   type Draft,
   type Stamp,
 } from './syncedRows';
 
 const COLUMNS = `${SYNCED_COLUMNS}, label, type, choices, status`;
+const SOURCE = { table: 'custom_fields', columns: COLUMNS };
 
 export const pullCustomFields = (scope: TeamScope, since: unknown) =>
-  pullPage<CustomField>(scope, { table: 'custom_fields', columns: COLUMNS }, since);
+  pullPage<CustomField>(scope, SOURCE, since);
+
+export const findCustomField = (scope: TeamScope, id: string) =>
+  findRecord<CustomField>(scope, SOURCE, id);
 
 export async function findCustomFields(
   { db, teamId }: TeamScope,

@@ -5,26 +5,19 @@ import {
   RESTAMP,
   STAMP_COLUMNS,
   SYNCED_COLUMNS,
+  findRecord,
   stampValues,
   type Draft,
   type Stamp,
 } from './syncedRows';
 
 const COLUMNS = `${SYNCED_COLUMNS}, name, start_date, end_date, location, status`;
+const SOURCE = { table: 'events', columns: COLUMNS };
 
 export const pullEvents = (scope: TeamScope, since: unknown) =>
-  pullPage<TeamEvent>(scope, { table: 'events', columns: COLUMNS }, since);
+  pullPage<TeamEvent>(scope, SOURCE, since);
 
-export async function findEvent(
-  { db, teamId }: TeamScope,
-  id: string,
-): Promise<TeamEvent | undefined> {
-  const { rows } = await db.query<TeamEvent>(
-    `SELECT ${COLUMNS} FROM events WHERE team_id = $1 AND id = $2`,
-    [teamId, id],
-  );
-  return rows[0];
-}
+export const findEvent = (scope: TeamScope, id: string) => findRecord<TeamEvent>(scope, SOURCE, id);
 
 export async function saveEvent(stamp: Stamp, event: Draft<TeamEvent>): Promise<TeamEvent> {
   const { name, start_date, end_date, location, status } = event;

@@ -1,7 +1,7 @@
 import type { Member, Membership, Role } from '@cardhaul/domain';
 import { pullPage } from './paging';
 import { onlyRow, type Database, type TeamScope } from './pool';
-import type { Stamp } from './syncedRows';
+import { findRecord, type Stamp } from './syncedRows';
 
 type MembershipChanges = Partial<Pick<Member, 'role' | 'status'>> & {
   left_by_choice?: boolean;
@@ -10,20 +10,13 @@ type MembershipChanges = Partial<Pick<Member, 'role' | 'status'>> & {
 // Memberships are only changed online, so no phone has to compare the times of two edits.
 const COLUMNS = `id, team_id, user_id, display_name, email, role, status, joined_at,
   version, created_at, updated_at, '{}'::json AS field_edited_at`;
-
-const SELECT_MEMBER = `SELECT ${COLUMNS} FROM members WHERE team_id = $1 AND user_id = $2`;
+const SOURCE = { table: 'members', columns: COLUMNS };
 
 export const pullMembers = (scope: TeamScope, since: unknown) =>
-  pullPage<Member>(scope, { table: 'members', columns: COLUMNS }, since);
+  pullPage<Member>(scope, SOURCE, since);
 
 /** Finds former members too: check `status`. */
-export async function findMember(
-  { db, teamId }: TeamScope,
-  userId: string,
-): Promise<Member | undefined> {
-  const { rows } = await db.query<Member>(SELECT_MEMBER, [teamId, userId]);
-  return rows[0];
-}
+export const findMember = (scope: TeamScope, id: string) => findRecord<Member>(scope, SOURCE, id);
 
 export async function findActiveMembership(db: Database, userId: string) {
   const { rows } = await db.query<Membership>(
@@ -83,5 +76,10 @@ export async function updateMembership(
     [teamId, userId, changes.role, changes.status, changes.left_by_choice, revision, now],
   );
   changed('members');
-  return onlyRow(await db.query<Member>(SELECT_MEMBER, [teamId, userId]));
+  return onlyRow(
+    await db.query<Member>(`SELECT ${COLUMNS} FROM members WHERE team_id = $1 AND id = $2`, [
+      teamId,
+      userId,
+    ]),
+  );
 }

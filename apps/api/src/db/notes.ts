@@ -5,6 +5,7 @@ import {
   RESTAMP,
   STAMP_COLUMNS,
   SYNCED_COLUMNS,
+  findRecord,
   stampValues,
   type Draft,
   type Stamp,
@@ -12,17 +13,11 @@ import {
 
 const OWN_COLUMNS = 'contact_id, text, audio_url, duration_s, status, author_id, kind, automatic';
 const COLUMNS = `${SYNCED_COLUMNS}, ${OWN_COLUMNS}`;
+const SOURCE = { table: 'notes', columns: COLUMNS };
 
-export const pullNotes = (scope: TeamScope, since: unknown) =>
-  pullPage<Note>(scope, { table: 'notes', columns: COLUMNS }, since);
+export const pullNotes = (scope: TeamScope, since: unknown) => pullPage<Note>(scope, SOURCE, since);
 
-export async function findNote({ db, teamId }: TeamScope, id: string): Promise<Note | undefined> {
-  const { rows } = await db.query<Note>(
-    `SELECT ${COLUMNS} FROM notes WHERE team_id = $1 AND id = $2`,
-    [teamId, id],
-  );
-  return rows[0];
-}
+export const findNote = (scope: TeamScope, id: string) => findRecord<Note>(scope, SOURCE, id);
 
 export async function findNotesOfContact(
   { db, teamId }: TeamScope,

@@ -1,6 +1,7 @@
 import type { Page } from '@cardhaul/domain';
 import { ApiError } from '../lib/errors';
 import type { TeamScope } from './pool';
+import type { Source } from './syncedRows';
 
 export const PAGE_SIZE = 1000;
 
@@ -22,7 +23,7 @@ function parseCursor(since: unknown = '') {
  */
 export async function pullPage<Item extends { id: string }>(
   { db, teamId }: TeamScope,
-  { table, columns }: { table: string; columns: string },
+  { table, columns }: Source,
   since: unknown,
 ): Promise<Page<Item>> {
   const after = parseCursor(since);

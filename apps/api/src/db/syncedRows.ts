@@ -13,6 +13,9 @@ export type Stamp = TeamScope & {
 export type Draft<Row extends SyncedRecord> = Omit<Row, keyof SyncedRecord> &
   Partial<SyncedRecord> & { id: string };
 
+/** Where a collection is stored, and the columns that make up its record. */
+export type Source = { table: string; columns: string };
+
 export const SYNCED_COLUMNS = 'id, team_id, version, field_edited_at, created_at, updated_at';
 
 /** The first six columns of each save, which `stampValues` fills as $1 to $6. */
@@ -30,6 +33,19 @@ export const stampValues = ({ teamId, revision, now }: Stamp, draft: Draft<Synce
 /** What a save changes in the stamp of a row that exists, which it must call `saved`. */
 export const RESTAMP = `version = saved.version + 1, revision = excluded.revision,
   field_edited_at = excluded.field_edited_at, updated_at = excluded.updated_at`;
+
+/** Finds tombstones and former members too: check `status`. */
+export async function findRecord<Row extends SyncedRecord>(
+  { db, teamId }: TeamScope,
+  { table, columns }: Source,
+  id: string,
+): Promise<Row | undefined> {
+  const { rows } = await db.query<Row>(
+    `SELECT ${columns} FROM ${table} WHERE team_id = $1 AND id = $2`,
+    [teamId, id],
+  );
+  return rows[0];
+}
 
 export async function countActive(
   { db, teamId }: TeamScope,

@@ -5,23 +5,18 @@ import {
   RESTAMP,
   STAMP_COLUMNS,
   SYNCED_COLUMNS,
+  findRecord,
   stampValues,
   type Draft,
   type Stamp,
 } from './syncedRows';
 
 const COLUMNS = `${SYNCED_COLUMNS}, name, category, colour, status, merged_into`;
+const SOURCE = { table: 'tags', columns: COLUMNS };
 
-export const pullTags = (scope: TeamScope, since: unknown) =>
-  pullPage<Tag>(scope, { table: 'tags', columns: COLUMNS }, since);
+export const pullTags = (scope: TeamScope, since: unknown) => pullPage<Tag>(scope, SOURCE, since);
 
-export async function findTag({ db, teamId }: TeamScope, id: string): Promise<Tag | undefined> {
-  const { rows } = await db.query<Tag>(
-    `SELECT ${COLUMNS} FROM tags WHERE team_id = $1 AND id = $2`,
-    [teamId, id],
-  );
-  return rows[0];
-}
+export const findTag = (scope: TeamScope, id: string) => findRecord<Tag>(scope, SOURCE, id);
 
 export async function findTagByName(
   { db, teamId }: TeamScope,

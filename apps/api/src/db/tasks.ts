@@ -5,6 +5,7 @@ import {
   RESTAMP,
   STAMP_COLUMNS,
   SYNCED_COLUMNS,
+  findRecord,
   stampValues,
   type Draft,
   type Stamp,
@@ -12,17 +13,11 @@ import {
 
 const OWN_COLUMNS = 'contact_id, title, assignee_id, due_at, priority, status, done_at, creator_id';
 const COLUMNS = `${SYNCED_COLUMNS}, ${OWN_COLUMNS}`;
+const SOURCE = { table: 'tasks', columns: COLUMNS };
 
-export const pullTasks = (scope: TeamScope, since: unknown) =>
-  pullPage<Task>(scope, { table: 'tasks', columns: COLUMNS }, since);
+export const pullTasks = (scope: TeamScope, since: unknown) => pullPage<Task>(scope, SOURCE, since);
 
-export async function findTask({ db, teamId }: TeamScope, id: string): Promise<Task | undefined> {
-  const { rows } = await db.query<Task>(
-    `SELECT ${COLUMNS} FROM tasks WHERE team_id = $1 AND id = $2`,
-    [teamId, id],
-  );
-  return rows[0];
-}
+export const findTask = (scope: TeamScope, id: string) => findRecord<Task>(scope, SOURCE, id);
 
 export async function saveTask(stamp: Stamp, task: Draft<Task>): Promise<Task> {
   // No phone has a reminder yet for a task that is reassigned, has a new time or is open again.

@@ -12,7 +12,7 @@ import {
   type LostValue,
 } from '@cardhaul/domain';
 import { findSurvivors } from '../db/contacts';
-import { findCustomFields } from '../db/customFields';
+import { findCustomField } from '../db/customFields';
 import { findEvent } from '../db/events';
 import { findMember } from '../db/memberships';
 import { saveNote } from '../db/notes';
@@ -67,7 +67,7 @@ async function wordValue(scope: TeamScope, field: string, value: string): Promis
 
 async function wordCustomValue(scope: TeamScope, { field, value }: LostValue): Promise<string> {
   const id = idSchema.safeParse(field.slice(CUSTOM_PREFIX.length)).data;
-  const [custom] = await findCustomFields(scope, id ? [id] : []);
+  const custom = id ? await findCustomField(scope, id) : undefined;
   const day = custom?.type === 'date' && daySchema.safeParse(value).data;
   return `${custom?.label ?? 'Custom field'}: ${day ? DAY.format(new Date(day)) : value || EMPTY}`;
 }

@@ -1,5 +1,5 @@
 import { RESTORE_DAYS, type Contact } from '@cardhaul/domain';
-import { findContact, findSurvivors } from '../db/contacts';
+import { findContact } from '../db/contacts';
 import type { TeamScope } from '../db/pool';
 import { ApiError, notFound } from '../lib/errors';
 
@@ -17,8 +17,8 @@ export function checkNotPurged(contact: Contact): void {
 
 /** Where a queued write for this id belongs now: it follows merges, and stays with a deleted contact. */
 export async function requireSurvivor(scope: TeamScope, id: string): Promise<Contact> {
-  const [contact] = await findSurvivors(scope, [id]);
-  if (!contact) throw notFound('contact');
+  const contact = await requireContact(scope, id);
+  if (contact.merged_into) return requireSurvivor(scope, contact.merged_into);
   checkNotPurged(contact);
   return contact;
 }

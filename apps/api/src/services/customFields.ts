@@ -7,14 +7,14 @@ import {
   type NewCustomField,
 } from '@cardhaul/domain';
 import { removeFromContacts } from '../db/contacts';
-import { findCustomFields, saveCustomField } from '../db/customFields';
+import { findCustomField, saveCustomField } from '../db/customFields';
 import { countActive } from '../db/syncedRows';
 import { ApiError, notFound, teamFull } from '../lib/errors';
 import { applyEdit, type Created } from './edits';
 import type { MemberWrite } from './teamWrite';
 
 async function requireCustomField(write: MemberWrite, id: string): Promise<CustomField> {
-  const [field] = await findCustomFields(write, [id]);
+  const field = await findCustomField(write, id);
   if (!field) throw notFound('custom field');
   return field;
 }
@@ -23,7 +23,7 @@ export async function createCustomField(
   write: MemberWrite,
   input: NewCustomField,
 ): Promise<Created<CustomField>> {
-  const [existing] = await findCustomFields(write, [input.id]);
+  const existing = await findCustomField(write, input.id);
   if (existing) return { record: existing, isNew: false };
   if ((await countActive(write, 'custom_fields')) >= LIMITS.fieldsPerTeam) {
     throw teamFull('custom fields', LIMITS.fieldsPerTeam);

@@ -5,7 +5,7 @@ import { SignJWT, decodeJwt } from 'jose';
 import { z } from 'zod';
 import { callStore, requireSuccess, type Store, type Subscription } from './store';
 
-export type AppStoreSettings = {
+type AppStoreSettings = {
   bundleId: string;
   issuerId: string;
   keyId: string;

@@ -5,7 +5,7 @@ import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { callStore, requireSuccess, type Store } from './store';
 
-export type GooglePlaySettings = {
+type GooglePlaySettings = {
   packageName: string;
   clientEmail: string;
   privateKey: KeyObject;
