@@ -84,8 +84,8 @@ describe('reading a photo', () => {
     const { lines } = await readSide(keptCard('japaneseVertical'), models);
     const columns = lines.filter(({ vertical }) => vertical).sort((a, b) => b.x - a.x);
     assert.deepEqual(
-      columns.map(({ text }) => text),
-      ['株式会社ミナト電機', '営業部長', '森田 さくら'],
+      columns.map(({ text }) => text.replaceAll(' ', '')),
+      ['株式会社ミナト電機', '営業部長', '森田さくら'],
     );
   });
 

@@ -48,5 +48,10 @@ export function rereadEastAsian(
     ...glyph,
     character: respell?.(glyph.character) ?? glyph.character,
   }));
-  return { ...line, glyphs: mergeReadings(first, tesseract(line.ink, model)) };
+  // Tesseract imagines spaces in Japanese and Chinese, which are written without.
+  const second = tesseract(line.ink, model).map((glyph) => ({
+    ...glyph,
+    afterSpace: glyph.afterSpace && model === 'kor',
+  }));
+  return { ...line, glyphs: mergeReadings(first, second) };
 }
