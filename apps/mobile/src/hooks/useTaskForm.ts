@@ -38,7 +38,7 @@ export function useNewTaskForm(contactIds: string[]) {
   const { createMany } = useWorkspace();
   const reminders = useReminderPermission();
   const { control, handleSubmit, leaveSaying } = useGuardedForm({
-    title: '',
+    title: contactIds.length > 0 ? 'Follow up' : '',
     contactIds,
     assignee_id: user.id,
     due_at: tomorrowAtNine(now()),

@@ -1,6 +1,7 @@
 import {
   EMPTY_CONTACT_FIELDS,
   formatPhone,
+  fullName,
   isDoubtful,
   parseBadgeCode,
   unique,
@@ -61,13 +62,14 @@ const FIELD_NOUNS = [
   ['address', 'address'],
 ] as const;
 
-/** Names each field of the form that is still amber. */
+/** Names each field of the form that is still amber, and the name while there is none. */
 export function doubtsLeft(read: ReadFields, values: ContactFormValues): string[] {
-  return FIELD_NOUNS.flatMap(([name, noun]) => {
+  const amber = FIELD_NOUNS.flatMap(([name, noun]) => {
     const held = values[name] ?? '';
     const shown = Array.isArray(held) ? held.map(({ value }) => value) : [held];
     return shown.filter((text) => showsDoubtfulValue(read, name, text)).map(() => noun);
   });
+  return fullName(values) ? amber : ['name', ...amber];
 }
 
 /** The card's lines, likeliest for this field first, then in the order they are printed. */

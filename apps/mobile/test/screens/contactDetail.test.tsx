@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { answerDialog, openTab, press } from '../support/gestures';
 import { openContact, teamWithContact } from '../support/openContact';
+import { expectServerToHold } from '../support/server';
 
 const WORK = { label: 'work', number: '+442079460000' };
 const MOBILE = { label: 'mobile', number: '+447700900123' };
@@ -100,9 +101,7 @@ test('a contact deleted offline is deleted for the team on reconnecting', async 
 
   await act(async () => phone.goOnline());
 
-  await waitFor(async () =>
-    expect(await member.list('contacts')).toMatchObject([{ status: 'deleted' }]),
-  );
+  await expectServerToHold(member, 'contacts', [{ status: 'deleted' }]);
 });
 
 test('an open contact says so when a teammate deletes it', async () => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openApp } from '../support/app';
 import { answerDialog, openTab, pickDate, press, type } from '../support/gestures';
+import { expectServerToHold } from '../support/server';
 import { createTeam } from '../support/team';
 
 let admin, member;
@@ -16,11 +17,8 @@ async function openFromTeamTab(row, person = admin, phone?) {
   return opened;
 }
 
-const expectServerToHold = (collection, records) =>
-  waitFor(async () => expect(await admin.list(collection)).toMatchObject(records));
-
 describe('tags', () => {
-  it('are made with a category and a colour', async () => {
+  test('are made with a category and a colour', async () => {
     await openFromTeamTab('Tags');
 
     await press('Add tag');
@@ -30,10 +28,12 @@ describe('tags', () => {
     await press('Purple');
     await press('Save tag');
 
-    await expectServerToHold('tags', [{ name: 'North', category: 'territory', colour: '#8B5CF6' }]);
+    await expectServerToHold(admin, 'tags', [
+      { name: 'North', category: 'territory', colour: '#8B5CF6' },
+    ]);
   });
 
-  it('cannot be renamed to a name that is taken', async () => {
+  test('cannot be renamed to a name that is taken', async () => {
     await admin.create('tags', { name: 'Hot lead' });
     await admin.create('tags', { name: 'Press' });
     await openFromTeamTab('Tags');
@@ -45,7 +45,7 @@ describe('tags', () => {
     expect(await screen.findByText('There is already a tag with this name.')).toBeOnTheScreen();
   });
 
-  it('are deleted after saying how many contacts have them', async () => {
+  test('are deleted after saying how many contacts have them', async () => {
     const tag = await admin.create('tags', { name: 'Press' });
     await admin.create('contacts', { first_name: 'Ann', tag_ids: [tag.id] });
     const phone = await openFromTeamTab('Tags');
@@ -55,10 +55,10 @@ describe('tags', () => {
     const { message } = await answerDialog(phone, 'Delete');
 
     expect(message).toMatch('It will be taken off 1 contact.');
-    await expectServerToHold('tags', [{ status: 'deleted' }]);
+    await expectServerToHold(admin, 'tags', [{ status: 'deleted' }]);
   });
 
-  it('stay ticked when a teammate turns out to have made the same one', async () => {
+  test('stay ticked when a teammate turns out to have made the same one', async () => {
     await member.create('contacts', { first_name: 'Ann' });
     const phone = await openApp(member);
     await press(/Ann/);
@@ -80,7 +80,7 @@ describe('tags', () => {
 describe('events', () => {
   const addExpo = () => admin.create('events', { name: 'Expo', start_date: '2020-03-09' });
 
-  it('are made with their dates and location', async () => {
+  test('are made with their dates and location', async () => {
     const phone = await openFromTeamTab('Events');
 
     await press('Add event');
@@ -90,12 +90,12 @@ describe('events', () => {
     await pickDate(phone, 'Last day', new Date(2040, 2, 11));
     await press('Save event');
 
-    await expectServerToHold('events', [
+    await expectServerToHold(admin, 'events', [
       { name: 'Expo', location: 'Lyon', start_date: '2040-03-09', end_date: '2040-03-11' },
     ]);
   });
 
-  it('cannot be added or edited by a member', async () => {
+  test('cannot be added or edited by a member', async () => {
     await addExpo();
 
     await openFromTeamTab('Events', member);
@@ -104,7 +104,7 @@ describe('events', () => {
     expect(screen.queryByLabelText(/^(Add event|Edit Expo)$/)).not.toBeOnTheScreen();
   });
 
-  it('stay current on a phone after a restart', async () => {
+  test('stay current on a phone after a restart', async () => {
     await addExpo();
     const phone = await openFromTeamTab('Events', member);
     await press('Current event');
@@ -120,7 +120,7 @@ describe('events', () => {
 });
 
 describe('a custom field of choices', () => {
-  it('takes them a line each, however untidily they are pasted', async () => {
+  test('takes them a line each, however untidily they are pasted', async () => {
     await openFromTeamTab('Custom fields');
 
     await press('Add custom field');
@@ -130,10 +130,10 @@ describe('a custom field of choices', () => {
     await type('Choices', ' Small\r\n\r\nLarge \r\nSmall\r\n');
     await press('Save custom field');
 
-    await expectServerToHold('fields', [{ label: 'Size', choices: ['Small', 'Large'] }]);
+    await expectServerToHold(admin, 'fields', [{ label: 'Size', choices: ['Small', 'Large'] }]);
   });
 
-  it('needs at least one', async () => {
+  test('needs at least one', async () => {
     await admin.create('fields', { label: 'Size', type: 'choice', choices: ['Small'] });
     await openFromTeamTab('Custom fields');
 
@@ -155,7 +155,7 @@ describe('likely duplicates', () => {
     return phone;
   }
 
-  it('are merged into the one that the admin keeps', async () => {
+  test('are merged into the one that the admin keeps', async () => {
     const phone = await compareTwo();
 
     await press('Keep Ann Lee');
@@ -168,7 +168,7 @@ describe('likely duplicates', () => {
     });
   });
 
-  it('leave the list when they are not the same person', async () => {
+  test('leave the list when they are not the same person', async () => {
     await compareTwo();
 
     await press('Not the same person');
@@ -177,12 +177,12 @@ describe('likely duplicates', () => {
   });
 });
 
-it('restores a deleted contact', async () => {
+test('restores a deleted contact', async () => {
   const { id } = await member.create('contacts', { first_name: 'Ann', last_name: 'Lee' });
   await member.delete(`/contacts/${id}`);
   await openFromTeamTab('Deleted contacts');
 
   await press('Restore Ann Lee');
 
-  await expectServerToHold('contacts', [{ id, status: 'active' }]);
+  await expectServerToHold(admin, 'contacts', [{ id, status: 'active' }]);
 });

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { phoneOf } from '../support/app';
 import { answerDialog, press, type } from '../support/gestures';
 import { openContact, teamWithContact } from '../support/openContact';
+import { expectServerToHold } from '../support/server';
 
 async function teamWithNote() {
   const team = await teamWithContact();
@@ -33,14 +34,11 @@ async function memberRecording(seconds) {
   return { ...team, phone };
 }
 
-const expectNotesOnServer = (person, notes) =>
-  waitFor(async () => expect(await person.list('notes')).toMatchObject(notes));
-
 test('Acceptance 7: a 20 s voice note appears in the timeline and plays on a second phone', async () => {
   const { member, viewer, phone } = await memberRecording(20);
   await press('Save voice note');
   expect(await screen.findByText('0:20')).toBeOnTheScreen();
-  await expectNotesOnServer(member, [{ kind: 'voice', duration_s: 20 }]);
+  await expectServerToHold(member, 'notes', [{ kind: 'voice', duration_s: 20 }]);
 
   const secondPhone = await openNotes(viewer);
   await press('Play voice note');
@@ -50,19 +48,19 @@ test('Acceptance 7: a 20 s voice note appears in the timeline and plays on a sec
 
 test('a recording stops and saves itself at three minutes', async () => {
   const { member } = await memberRecording(180.2);
-  await expectNotesOnServer(member, [{ duration_s: 180 }]);
+  await expectServerToHold(member, 'notes', [{ duration_s: 180 }]);
 });
 
 test('a recording is kept when the app is left', async () => {
   const { member, phone } = await memberRecording(7);
   await act(async () => phone.leaveApp());
-  await expectNotesOnServer(member, [{ duration_s: 7 }]);
+  await expectServerToHold(member, 'notes', [{ duration_s: 7 }]);
 });
 
 test('a recording is kept when the screen is left', async () => {
   const { member } = await memberRecording(7);
   await press('Back');
-  await expectNotesOnServer(member, [{ duration_s: 7 }]);
+  await expectServerToHold(member, 'notes', [{ duration_s: 7 }]);
 });
 
 test('a discarded recording is not saved', async () => {
@@ -70,7 +68,7 @@ test('a discarded recording is not saved', async () => {
   await press('Discard recording');
   await speak(phone, 9);
   await press('Save voice note');
-  await expectNotesOnServer(member, [{ duration_s: 9 }]);
+  await expectServerToHold(member, 'notes', [{ duration_s: 9 }]);
 });
 
 test('playing a voice note pauses the one that was playing', async () => {
@@ -125,7 +123,7 @@ test('a note still being typed is saved when the screen is left', async () => {
   await openContact(member);
   await type('Add a note', 'Call after Easter');
   await press('Back');
-  await expectNotesOnServer(member, [{ text: 'Call after Easter' }]);
+  await expectServerToHold(member, 'notes', [{ text: 'Call after Easter' }]);
 });
 
 test('the author edits a note', async () => {
@@ -135,7 +133,7 @@ test('the author edits a note', async () => {
   await press('Edit note');
   await type('Note', 'Wants two demos');
   await press('Save');
-  await expectNotesOnServer(member, [{ text: 'Wants two demos' }]);
+  await expectServerToHold(member, 'notes', [{ text: 'Wants two demos' }]);
 });
 
 test("an admin deletes a teammate's note", async () => {
@@ -144,7 +142,7 @@ test("an admin deletes a teammate's note", async () => {
   await press('Note options');
   await press('Delete note');
   await answerDialog(phone, 'Delete');
-  await expectNotesOnServer(admin, [{ status: 'deleted' }]);
+  await expectServerToHold(admin, 'notes', [{ status: 'deleted' }]);
 });
 
 test("a member cannot change a teammate's note", async () => {

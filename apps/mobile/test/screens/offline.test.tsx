@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { cannedPhoto } from '../../../api/test/support/cannedPhoto';
 import { sessionOf } from '../../src/sync/session';
 import { launchApp, openApp, phoneOf } from '../support/app';
 import { answerDialog, openTab, press, type, waitUntilGone } from '../support/gestures';
+import { expectServerToHold } from '../support/server';
 import { uploadThroughExpo } from '../support/sync/expoUploads';
 import { createTeam, signInCodeFor } from '../support/team';
 
@@ -12,8 +13,7 @@ afterEach(() => jest.restoreAllMocks());
 
 const workspaceOn = (phone) => sessionOf(phone).state.workspace;
 
-const expectNoteOnServer = (person) =>
-  waitFor(async () => expect(await person.list('notes')).toMatchObject([{ text: NOTE }]));
+const expectNoteOnServer = (person) => expectServerToHold(person, 'notes', [{ text: NOTE }]);
 
 async function setRole({ owner, member }, role) {
   const { version } = (await owner.list('members')).find(({ id }) => id === member.id);
@@ -45,7 +45,7 @@ async function viewerLookingAtRefusedNote() {
   return scene;
 }
 
-test('a cold start with no network opens the directory, and search works', async () => {
+test('the directory can be searched after a cold start with no network', async () => {
   const { phone } = await memberOffline();
 
   await launchApp(phone);
@@ -57,10 +57,14 @@ test('a cold start with no network opens the directory, and search works', async
 });
 
 describe('the offline banner', () => {
-  test('counts what is unsent, and opens the list of it', async () => {
+  test('counts what is unsent', async () => {
     await memberWithUnsentNote();
+    expect(await screen.findByText(/Offline · 1 change to send/)).toBeOnTheScreen();
+  });
 
-    await press(/Offline · 1 change to send/);
+  test('opens the list of unsent work', async () => {
+    await memberWithUnsentNote();
+    await press(/^Offline/);
 
     expect(await screen.findByText(/^New note/)).toBeOnTheScreen();
   });

@@ -11,6 +11,7 @@ import {
   savedContacts,
   valueOf,
 } from '../support/scanning';
+import { expectServerToHold } from '../support/server';
 import { createTeam } from '../support/team';
 
 const AMBER = 'Check this';
@@ -50,8 +51,7 @@ async function enterByHand() {
 const addEventToday = () =>
   owner.create('events', { name: 'Tool Expo', start_date: toDay(new Date()) });
 
-const expectSaved = (fields) =>
-  waitFor(async () => expect(await owner.list('contacts')).toMatchObject([fields]));
+const expectSaved = (fields) => expectServerToHold(owner, 'contacts', [fields]);
 
 describe('Review', () => {
   const doubtfulCompany = { company: { value: 'Acne', confidence: 0.59 } };

@@ -13,6 +13,7 @@ import {
   valueOf,
   writeNote,
 } from '../support/scanning';
+import { expectServerToHold } from '../support/server';
 import { createTeam } from '../support/team';
 
 let owner, member;
@@ -77,11 +78,16 @@ describe('the camera', () => {
     expect(await screen.findByLabelText('Take photo')).toBeOnTheScreen();
   });
 
-  test('follows the flash and flip buttons', async () => {
+  test('follows the flash button', async () => {
     const phone = await openScanTab(member);
     await press('Turn flash on');
+    expect(phone.camera.viewfinder.flash).toBe(true);
+  });
+
+  test('follows the flip button', async () => {
+    const phone = await openScanTab(member);
     await press('Flip camera');
-    expect(phone.camera.viewfinder).toMatchObject({ flash: true, facing: 'front' });
+    expect(phone.camera.viewfinder.facing).toBe('front');
   });
 
   test('is let go while another tab is open', async () => {
@@ -135,9 +141,7 @@ describe('the camera', () => {
     await holdUpCode(phone, 'EXPO-48213');
     await photograph(phone, cardOf('Ann Lee'));
     await press('Save contact');
-    await waitFor(async () =>
-      expect(await owner.list('notes')).toMatchObject([{ text: 'Badge code: EXPO-48213' }]),
-    );
+    await expectServerToHold(owner, 'notes', [{ text: 'Badge code: EXPO-48213' }]);
   });
 });
 

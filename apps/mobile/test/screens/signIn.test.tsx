@@ -82,7 +82,7 @@ describe('joining a team', () => {
     expect(await screen.findByText('Jörg Müller')).toBeOnTheScreen();
   });
 
-  test('an invitation link outlasts signing in, and asks before joining', async () => {
+  test('an invitation link opened before signing in only fills in its code', async () => {
     const team = await createTeam({ roles: [] });
     const phone = createPhone();
     phone.links.initial.mockResolvedValue(`cardhaul://join/${team.invite_code}`);

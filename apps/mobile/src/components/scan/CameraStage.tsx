@@ -89,5 +89,6 @@ const stylesFor = ({ colours }: Theme) =>
       alignItems: 'center',
       justifyContent: 'flex-end',
       marginBottom: spacing.xs,
+      paddingHorizontal: spacing.xs,
     },
   });
