@@ -27,6 +27,10 @@ describe('An email', () => {
     });
   }
 
+  it('gets back an initial l that was read as 1', () => {
+    assert.deepEqual(emailsOf('1.moreau@norvale.com'), ['l.moreau@norvale.com']);
+  });
+
   it('is joined when it breaks at the @', () => {
     assert.deepEqual(emailsOf('ann.lee@', 'norvale.com'), ['ann.lee@norvale.com']);
   });
@@ -178,6 +182,7 @@ describe('A phone number', () => {
     ['a tax number', 'Steuernummer 069 900 09123'],
     ['a bank account', 'IBAN DE12 5001 0517 0648 4898 90'],
     ['opening hours', 'Mo-Fr 09.00-12.30 14.00-18.00'],
+    ["a barcode's digits", '4012 8876 1123'],
     ['a date', '03.04.2026'],
     ['a post box', 'Postfach 030 1234'],
     ['a long postcode', 'Albany, NY 12207-1234'],

@@ -4,105 +4,8 @@ import { isDoubtful } from '@cardhaul/domain';
 import { readFields } from '../../src/reader/fields/readFields';
 import { fieldsOf, huge, large, lineAt } from './typeset';
 
-const nameIn = ({ first_name, last_name }) => [first_name?.value, last_name?.value];
-const nameOf = (...rows) => nameIn(fieldsOf(rows));
 const titleOf = (...rows) => fieldsOf([large('Ann Lee'), ...rows]).job_title?.value;
 const companyOf = (...rows) => fieldsOf([...rows, '', 'Ann Lee', 'Buyer']).company?.value;
-
-describe('A printed name', () => {
-  for (const [behaviour, printed, first, last] of [
-    ['loses its honorifics', 'Prof. Dr.-Ing. Uta Brandner', 'Uta', 'Brandner'],
-    ['loses the degrees after a comma', 'Ann Lee, Ph.D., FRSA', 'Ann', 'Lee'],
-    ['loses degrees that have no comma', 'Ann Lee MBA CPA', 'Ann', 'Lee'],
-    ['keeps a family name that looks like a degree', 'Mary Jane Ma', 'Mary Jane', 'Ma'],
-    ['loses a nickname and pronouns', 'Robert "Bob" Lee (he/him)', 'Robert', 'Lee'],
-    ['keeps its initials', 'V. P. Sharma', 'V. P.', 'Sharma'],
-    ['is put in ordinary case from capitals', "MARY-JO McKAY-O'NEIL", 'Mary-Jo', "McKay-O'Neil"],
-    ['is put in ordinary case from small letters', 'ann lee', 'Ann', 'Lee'],
-    ['keeps the two Turkish letters i apart', 'İPEK YILMAZ', 'İpek', 'Yılmaz'],
-    ['starts its family name at a particle', 'Sanne van der Meer', 'Sanne', 'van der Meer'],
-    ['keeps two given names together', 'Juan Carlos Pérez Soto', 'Juan Carlos', 'Pérez Soto'],
-    ['marks its family name by capitals', 'MOREAU Camille', 'Camille', 'Moreau'],
-    ['is turned round at a comma', 'Brandner, Uta', 'Uta', 'Brandner'],
-    ['can lead with a Chinese family name', 'Zhang Xiaoming', 'Xiaoming', 'Zhang'],
-    ['can lead with a Vietnamese family name', 'Trần Văn Minh', 'Văn Minh', 'Trần'],
-    ['is not turned round for a Western Kim', 'Kim Roberts', 'Kim', 'Roberts'],
-    ['is divided after one Chinese character', '王建国', '建国', '王'],
-    ['is divided after a two-character family name', '司马文静', '文静', '司马'],
-    ['is divided at its one Japanese space', '佐々木 あかり', 'あかり', '佐々木'],
-    ['is closed up when every character is spaced', '山 本 健 一', '健一', '山本'],
-    ['is divided after one Korean syllable', '김 민 수', '민수', '김'],
-  ]) {
-    it(behaviour, () => {
-      assert.deepEqual(nameOf(large(printed), 'Sales Manager'), [first, last]);
-    });
-  }
-});
-
-describe('The name', () => {
-  it('is not the larger brand', () => {
-    assert.deepEqual(nameOf(huge('Martin Foster'), '', 'Ann Lee', 'Buyer'), ['Ann', 'Lee']);
-  });
-
-  it('is the unfamiliar one that the email spells', () => {
-    const name = nameOf('Veltro Kasmin', '', 'Oyelaran Tumbe', '', 'otumbe@vk.com');
-    assert.deepEqual(name, ['Oyelaran', 'Tumbe']);
-  });
-
-  it("is left empty on a shop's card", () => {
-    const name = nameOf(huge('The Copper Kettle'), 'Fresh Cakes Daily', '', '212-555-0123');
-    assert.deepEqual(name, [undefined, undefined]);
-  });
-
-  it('can be made of job words', () => {
-    assert.deepEqual(nameOf(large('Dean Carpenter'), 'Buyer'), ['Dean', 'Carpenter']);
-  });
-
-  it('is the first of two people', () => {
-    assert.deepEqual(nameOf('Ann Lee', 'Owner', '', 'Tom Baker', 'Manager'), ['Ann', 'Lee']);
-  });
-
-  it('is in doubt when a second person is as likely', () => {
-    assert.ok(isDoubtful(fieldsOf(['Ann Lee', 'Owner', '', 'Ian Lee', 'Manager']).last_name));
-  });
-
-  it('is joined from two lines', () => {
-    assert.deepEqual(nameOf(huge('ANN'), huge('LEE'), 'Designer', '212-555-0123'), ['Ann', 'Lee']);
-  });
-
-  it('gets a lost space back from the email', () => {
-    assert.deepEqual(nameOf(large('ANNLEE'), 'ann.lee@norvale.com'), ['Ann', 'Lee']);
-  });
-
-  it('is found beside a phone number', () => {
-    assert.deepEqual(nameOf('Ann Lee: 212-555-0123'), ['Ann', 'Lee']);
-  });
-
-  it('is joined from pieces down a vertical column', () => {
-    const lines = [
-      lineAt(560, 100, { text: '部長' }),
-      lineAt(480, 100, huge('山本')),
-      lineAt(480, 240, huge('健一')),
-    ].map((line) => ({ ...line, vertical: true }));
-    assert.deepEqual(nameIn(readFields([lines]).fields), ['健一', '山本']);
-  });
-});
-
-describe('A line with both name and title', () => {
-  for (const [printed, last, title] of [
-    ['Ann Lee | Sales Manager', 'Lee', 'Sales Manager'],
-    ['Ann Lee, Sales Manager', 'Lee', 'Sales Manager'],
-    ['Ann Lee Sales Manager', 'Lee', 'Sales Manager'],
-    ['Rechtsanwältin Uta Brandner', 'Brandner', 'Rechtsanwältin'],
-    ['王建国销售经理', '王', '销售经理'],
-    ['대표 박지영', '박', '대표'],
-  ]) {
-    it(`is divided in "${printed}"`, () => {
-      const { last_name, job_title } = fieldsOf([printed]);
-      assert.deepEqual([last_name?.value, job_title?.value], [last, title]);
-    });
-  }
-});
 
 describe('The job title', () => {
   for (const title of ['Vertriebsleiterin', "Chargée d'affaires", 'Satış Müdürü', '首席工程师']) {
@@ -137,6 +40,19 @@ describe('The job title', () => {
 
   it('is joined when it runs on to a second line', () => {
     assert.equal(titleOf('Head of', 'Coastal Surveys'), 'Head of Coastal Surveys');
+  });
+
+  it('is joined when it ends in a word that needs another', () => {
+    assert.equal(titleOf('Head of Corporate', 'Finance'), 'Head of Corporate Finance');
+  });
+
+  it('keeps a grade in Roman numerals that was read as letters', () => {
+    assert.equal(titleOf('Engineer ll'), 'Engineer II');
+  });
+
+  it("is not a shop's name that holds a job word", () => {
+    const rows = ['Ann Lee', '', huge('CITY AUTO CONSULTANT'), '4 Mill Road', '212-555-0123'];
+    assert.equal(fieldsOf(rows).job_title, undefined);
   });
 
   it('is joined when the job word has a line to itself', () => {
@@ -204,6 +120,32 @@ describe('The company', () => {
     assert.equal(company.value, 'Ann Lee Photography');
   });
 
+  it('is parted from the name it trades as', () => {
+    assert.equal(companyOf('Norvale Pty Ltd trading as Veltro'), 'Norvale Pty Ltd');
+  });
+
+  it('is told by the last character of an East Asian shop', () => {
+    assert.equal(companyOf('松葉庵'), '松葉庵');
+  });
+
+  it('is joined with the long legal form above it', () => {
+    assert.equal(companyOf('国立大学法人', large('東雲大学')), '国立大学法人 東雲大学');
+  });
+
+  it('leaves out an emblem before it that was read as letters', () => {
+    const lines = [
+      lineAt(0, 0, huge('Ce')),
+      lineAt(90, 0, huge('Norvale Bakery')),
+      lineAt(0, 200, { text: '4 Mill Road, Albany' }),
+      lineAt(0, 250, { text: '212-555-0123' }),
+    ];
+    assert.equal(readFields([lines]).fields.company.value, 'Norvale Bakery');
+  });
+
+  it('is not a handle after an icon', () => {
+    assert.equal(companyOf('ann@norvale.com', 'f /norvale'), undefined);
+  });
+
   it('is not the parent company', () => {
     assert.equal(companyOf(huge('Norvale'), 'A division of Veltro Inc.'), 'Norvale');
   });
@@ -214,6 +156,20 @@ describe('The company', () => {
 
   it("is not a scanner app's watermark", () => {
     assert.equal(companyOf(huge('Scanned with CamScanner')), undefined);
+  });
+
+  it('is in doubt when no word or domain confirms the logo', () => {
+    const rows = [huge('Veltro'), '4 Mill Road, Albany', '', 'Ann Lee', 'Buyer'];
+    assert.ok(isDoubtful(fieldsOf(rows).company));
+  });
+
+  it('is not in doubt when the domain confirms the logo', () => {
+    assert.ok(!isDoubtful(fieldsOf([huge('Veltro'), '', 'Ann Lee', 'ann@veltro.com']).company));
+  });
+
+  it('is in doubt when it is joined from two lines that could each be a name', () => {
+    const rows = [huge('Banc Norvale'), huge('Bank of Norvale'), '', 'Ann Lee', 'Buyer', 'Cardiff'];
+    assert.ok(isDoubtful(fieldsOf(rows).company));
   });
 
   it('is in doubt when only its size suggests it', () => {

@@ -18,6 +18,17 @@ function offersFor(field, { lines }) {
 }
 
 describe('The address', () => {
+  it('can have its number between the street and the town', () => {
+    assert.equal(addressOf('Jl. Pemuda 18 Klaten'), 'Jl. Pemuda 18 Klaten');
+  });
+
+  it('leaves out French opening hours above it', () => {
+    assert.equal(
+      addressOf('Du lundi au samedi, 6h30 à 19h30', '14 rue Haute, 37000 Tours'),
+      '14 rue Haute, 37000 Tours',
+    );
+  });
+
   it('is joined from its lines', () => {
     const address = addressOf('1200 Mill Road', 'Suite 4', 'Albany, NY 12207');
     assert.equal(address, '1200 Mill Road, Suite 4, Albany, NY 12207');
@@ -91,6 +102,22 @@ describe('A badge', () => {
   it('gives neither its event nor its sponsor as the company', () => {
     const { fields } = badgeWith(huge('Ann Lee'), '', 'Sponsored by', large('Veltro Inc.'));
     assert.equal(fields.company, undefined);
+  });
+
+  it('has its company under the name, not in the undated logo above', () => {
+    const { fields } = read([huge('RetailTech Live'), huge('Ann Lee'), 'Veltro', '', 'VISITOR']);
+    assert.equal(fields.company.value, 'Veltro');
+  });
+
+  it('names a wearer whose unfamiliar name is smaller than the logo', () => {
+    const { fields } = read([
+      huge('Veltro'),
+      '',
+      large('Tjebbe Verkuijlen'),
+      'Norvale BV',
+      'VISITOR',
+    ]);
+    assert.equal(fields.last_name.value, 'Verkuijlen');
   });
 
   it('gives no ribbon as the job title', () => {

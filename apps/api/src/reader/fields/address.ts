@@ -56,7 +56,7 @@ function addressLikelihood(phrase: Phrase): number {
     street: [hasStreet(phrase), 2.3],
     premises: [PREMISES_WORDS.isIn(words), 1.7],
     postcode: [hasPostcode(phrase), 2.3],
-    houseNumber: [HOUSE_NUMBER.test(text), 1.7],
+    houseNumber: [HOUSE_NUMBER.test(text) || (isNumbered && STREET_WORDS.begins(words)), 1.7],
     namesPlace: [PLACES.isIn(words), 1.3],
     onlyAPlace: [isPlace(phrase), 1.5],
     commas: [text.includes(','), 1.2],

@@ -10,6 +10,7 @@ import {
 } from './evidence';
 import { echoesBrand, spellsBrand, tradingName, withRestOfName } from './joinedCompanies';
 import {
+  hasBusinessWord,
   hasJobWord,
   hasLegalForm,
   isDepartment,
@@ -20,12 +21,13 @@ import {
   isSentence,
   isSlogan,
   lengthInWords,
+  namesOrganisation,
 } from './kinds';
 import { gapBelow, gapBetween, isLargest } from './layout';
 import { sharesPrint, type Phrase } from './phrase';
 import { countLetters, hasEastAsian } from './scripts';
 import { brandEchoes } from './spelling';
-import { ENDORSEMENT_WORDS, ORGANISATION_WORDS, TRADE_WORDS } from './words/companies';
+import { ENDORSEMENT_WORDS, TRADE_WORDS } from './words/companies';
 import { isEnglishWord } from './words/dictionary';
 import { LINKING_WORDS } from './words/prose';
 
@@ -43,7 +45,7 @@ const PARENT_COMPANY = /^\(?an? .* (?:company|co|enterprise|concern)\b/i;
 function wordEvidence(phrase: Phrase, card: Card): Evidence {
   const { text, words } = phrase;
   const isLegalName = hasLegalForm(phrase);
-  const isOrganisation = ORGANISATION_WORDS.isIn(words);
+  const isOrganisation = namesOrganisation(phrase);
   const isSpelled = spellsBrand(phrase, card);
   const isEchoed = echoesBrand(phrase, card);
   const isUnproven = !isLegalName && !isSpelled;
@@ -58,6 +60,7 @@ function wordEvidence(phrase: Phrase, card: Card): Evidence {
     tradeWord: [!isLegalName && !isOrganisation && TRADE_WORDS.isIn(words), 1.7],
     spellsTheDomain: [isSpelled, 4],
     echoesTheDomain: [!isSpelled && isEchoed && !isGeneric(phrase), 3.2],
+    wholeOfWrappedName: [phrase.parts.length > 0, 0.4 * phrase.parts.length],
     generic: [!isSpelled && isGeneric(phrase), -2],
     endorsement: [ENDORSEMENT_WORDS.isIn(words) || PARENT_COMPANY.test(text), -5],
     department: [isUnproven && phrase.size < 1.2 && isDepartment(phrase), -3],
@@ -69,9 +72,8 @@ function wordEvidence(phrase: Phrase, card: Card): Evidence {
     sentence: [isUnproven && isSentence(phrase), -1.5],
     endsInSmallLetters: [isUnproven && /\p{Lu}.* \p{Ll}+\.?$/u.test(text), -0.7],
     list: [isUnproven && isList(phrase) && !PARTNERS.test(text), -2],
-    number: [/\d{3}/.test(text), -2],
-    longNumber: [isUnproven && /\d[\d -]{6}/.test(text), -3],
-    tooShort: [countLetters(text) < 3 && !hasEastAsian(text), -2],
+    number: [/\d{3}/.test(text), isUnproven ? -3 : -2],
+    emblem: [countLetters(text) < (isEchoed ? 3 : 4) && !hasEastAsian(text), -2],
     oneCharacter: [text.length < 2, -3],
     tooLong: [!isLegalName && lengthInWords(phrase) > 6, -1.5],
     hardToRead: [isHardToRead(phrase), -0.5],
@@ -91,7 +93,6 @@ function layoutEvidence(phrase: Phrase, logos: Phrase[], { phrases, addresses }:
     largestPrint: [phrase.size > 1.1 && isLargest(phrase, logos), 1.5],
     headsTheCard: [phrase.size >= 1 && !phrases.some(isHigher), 0.8],
     headsTheAddress: [addresses.some(isUnder), 1],
-    wholeOfWrappedName: [phrase.parts.length > 0, 0.4 * phrase.parts.length],
     besideContactDetail: [phrase.isRemnant, -1],
   };
 }
@@ -105,14 +106,24 @@ function peopleEvidence(
   const { name, title, otherNames = [] } = people;
   const adjoinsPerson = [name, title].some((other) => other && gapBetween(other, phrase) < 3);
   const isUnderTitle = title !== undefined && gapBelow(title, phrase) < 4;
-  const isLargerThanName = name !== undefined && phrase.size > name.size;
+  const isOverName = name !== undefined && phrase.bottom < name.top;
   return {
     // A department stands there too, so this counts for little where there is a logo.
     underTitle: [!isBadge && isUnderTitle, hasLogo ? 0.5 : 2.2],
     byWearer: [isBadge && adjoinsPerson, 4],
-    nickname: [isBadge && isLargerThanName && phrase.words.length === 1, -5],
+    overWearer: [isBadge && isOverName, -1.8],
+    nickname: [isBadge && isOverName && phrase.words.length === 1, -3],
     anotherName: [otherNames.includes(phrase), -1.8],
   };
+}
+
+/** Size and place alone can pick a product or a department, and can join a name to its tagline. */
+function isConfirmed(phrase: Phrase, card: Card): boolean {
+  if (spellsBrand(phrase, card)) return true;
+  const namingLines = phrase.parts.filter((part) => !isGeneric(part) && part.words.length > 1);
+  const isVouchedFor =
+    hasLegalForm(phrase) || hasBusinessWord(phrase) || echoesBrand(phrase, card) || card.isBadge;
+  return isVouchedFor && namingLines.length <= 1;
 }
 
 export function companyCandidates(card: Card, people: People = {}): Candidate[] {
@@ -124,9 +135,11 @@ export function companyCandidates(card: Card, people: People = {}): Candidate[] 
     phrase,
     likelihood: likelihoodOf(-2.5, {
       ...wordEvidence(phrase, card),
-      ...layoutEvidence(phrase, logos, card),
+      // What is large on a badge, or heads it, is more often the event.
+      ...(card.isBadge ? {} : layoutEvidence(phrase, logos, card)),
       ...peopleEvidence(phrase, people, card.isBadge, logos.length > 0),
     }),
+    isUnconfirmed: !isConfirmed(phrase, card),
   }));
   const ownName = people.name && tradingName(people.name, card.phrases);
   return ownName ? [...candidates, { phrase: ownName, likelihood: DOUBTFUL }] : candidates;

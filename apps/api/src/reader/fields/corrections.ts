@@ -2,6 +2,7 @@
 import { startsWithCapital } from './scripts';
 import { isEnglishWord, isGivenName } from './words/dictionary';
 import { CONTACT_LABELS } from './words/labels';
+import { PLACES } from './words/places';
 import { JOB_QUALIFIERS, JOB_WORDS } from './words/titles';
 
 export type Correction = [slip: RegExp, mended: string | ((slip: string) => string)];
@@ -21,7 +22,7 @@ function spaceTitle(word: string): string {
 
 function withCapitalI(word: string): string {
   const name = `I${word.slice(1)}`;
-  return isGivenName(name) ? name : word;
+  return isGivenName(name) || PLACES.has(name) ? name : word;
 }
 
 const closeMailbox = (start: string) =>
@@ -54,7 +55,10 @@ const LOOK_ALIKES: Record<string, Correction> = {
   capitalIEndingWord: [/(?<=(?:^| )[A-Z][a-z]+[aeiou])I(?= |$)/g, 'l'],
   letterLInCapitals: [/(?<=(?:^| )\p{Lu}{2,})l(?=\p{Lu}*(?:[ ,]|$))/gu, 'I'],
   letterLBeforeConsonant: [/(?<=^| )l(?=[mn]\p{Ll}+\.?(?: |$))/gu, 'I'],
-  letterLStartingName: [/^l\p{Ll}{2,}(?= \p{Lu})/gu, withCapitalI],
+  letterLStartingName: [/(?<=^|\. )l\p{Ll}{2,}(?= \p{Lu})/gu, withCapitalI],
+  letterLAfterMc: [/(?<=\bMc)l(?=[lnv])/g, 'I'],
+  oneAsInitialOfMailbox: [/(?<=^|[ :])1(?=\.[a-z-]{3,}@)/g, 'l'],
+  romanNumeral: [/(?<=\p{Ll} )[Il]{2,3}$/gu, (numeral) => 'I'.repeat(numeral.length)],
   sharpS: [/(?<=\p{Ll})β|(?<=[Ss]tra)B(?=e\b)/gu, 'ß'],
 };
 

@@ -7,7 +7,12 @@ import { hasEastAsian, shareScript } from './scripts';
  */
 export type Evidence = Record<string, [holds: boolean, weight: number]>;
 
-export type Candidate = { phrase: Phrase; likelihood: number };
+export type Candidate = {
+  phrase: Phrase;
+  likelihood: number;
+  /** However likely its line is, nothing on the card settles that this is the value. */
+  isUnconfirmed?: boolean;
+};
 
 /** Under this likelihood a field is left empty rather than guessed. */
 const WORTH_OFFERING = 0.4;
@@ -58,11 +63,12 @@ function areRivals(first: Phrase, second: Phrase): boolean {
   return !repeat && !sharesPrint(first, second) && shareScript(first.text, second.text);
 }
 
-/** A value is in doubt when it is unlikely, may be misread, or has a close rival. */
+/** A value is in doubt when it is unlikely or unconfirmed, may be misread, or has a close rival. */
 export function confidenceIn(chosen: Candidate, candidates: Candidate[]): number {
   const leads = candidates
     .filter(({ phrase }) => areRivals(chosen.phrase, phrase))
     .map((rival) => oddsOf(chosen) / (oddsOf(chosen) + oddsOf(rival)));
+  const ceiling = chosen.isUnconfirmed ? DOUBTFUL : 1;
   // Squared, because the right line can still be cut or joined wrongly.
-  return Math.min(chosen.likelihood ** 2, legibilityOf(chosen.phrase), ...leads);
+  return Math.min(chosen.likelihood ** 2, legibilityOf(chosen.phrase), ceiling, ...leads);
 }

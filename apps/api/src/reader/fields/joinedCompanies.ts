@@ -9,6 +9,7 @@ import {
   isList,
   isSlogan,
   isTitle,
+  namesOrganisation,
   runsOn,
 } from './kinds';
 import { after, areAligned, areOneSize, below } from './layout';
@@ -51,8 +52,9 @@ function describes(lower: Phrase, upper: Phrase): boolean {
 /** A legal name goes on only where one of its lines could not stand alone. */
 function wrapsLegalName(upper: Phrase, lower: Phrase, card: Card): boolean {
   if (hasLegalForm(upper)) return isGeneric(upper) || (isGeneric(lower) && hasLegalForm(lower));
-  // Unless the logo is only the legal name's initials.
-  const lacksBrand = upper.text.length > 5 && echoesBrand(upper, card) && !echoesBrand(lower, card);
+  // Unless the logo is the legal name's initials, or a whole name itself.
+  const isOnlyABrand = upper.text.length > 5 && !namesOrganisation(upper);
+  const lacksBrand = isOnlyABrand && echoesBrand(upper, card) && !echoesBrand(lower, card);
   return isGeneric(lower) || runsOn(upper, lower) || lacksBrand;
 }
 
@@ -61,7 +63,9 @@ function wrapsBrand(upper: Phrase, lower: Phrase, card: Card): boolean {
   if (onlyIntroduces) return lower.size >= upper.size;
   if (!areOneSize(upper, lower)) return describes(lower, upper) && !spellsBrand(upper, card);
   const isOneLogo =
-    lower.size > LOGO_SIZE && isAllCapitals(upper.text) === isAllCapitals(lower.text);
+    lower.size > LOGO_SIZE &&
+    !ORGANISATION_WORDS.ends(upper.words) &&
+    isAllCapitals(upper.text) === isAllCapitals(lower.text);
   return isOneLogo || runsOn(upper, lower) || describes(lower, upper);
 }
 
@@ -78,9 +82,15 @@ function wraps(upper: Phrase, lower: Phrase, card: Card): boolean {
     : wrapsBrand(upper, lower, card);
 }
 
+/** A logo is found word by word. Several words together are a name, with an emblem before it. */
+const continuesLogo = (phrase: Phrase, next: Phrase) =>
+  Math.min(phrase.size, next.size) > LOGO_SIZE &&
+  (next.words.length === 1 || isGeneric(next) || hasBusinessWord(phrase)) &&
+  !repeats(phrase, next);
+
 function nextPiece(phrase: Phrase, card: Card): Phrase | undefined {
   const next = after(phrase, card.phrases, 1.5);
-  if (next && Math.min(phrase.size, next.size) > LOGO_SIZE && !repeats(phrase, next)) return next;
+  if (next && continuesLogo(phrase, next)) return next;
   const lower = below(phrase, card.phrases);
   return lower && wraps(phrase, lower, card) ? lower : undefined;
 }

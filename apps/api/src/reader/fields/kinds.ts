@@ -1,10 +1,11 @@
 // What a phrase's own words say it is, before its size and neighbours are weighed.
 import type { Phrase } from './phrase';
-import { hasDigit, hasEastAsian } from './scripts';
+import { hasEastAsian } from './scripts';
 import {
   CLOSING_LEGAL_FORMS,
   LEGAL_FORMS,
   OPENING_LEGAL_FORM,
+  ORGANISATION_ENDINGS,
   ORGANISATION_WORDS,
   TRADE_WORDS,
 } from './words/companies';
@@ -23,8 +24,11 @@ export const hasJobWord = ({ words }: Phrase) => JOB_WORDS.isIn(words);
 
 export const isTitle = (phrase: Phrase) => hasJobWord(phrase) && !hasLegalForm(phrase);
 
-export const hasBusinessWord = ({ words }: Phrase) =>
-  ORGANISATION_WORDS.isIn(words) || TRADE_WORDS.isIn(words);
+export const namesOrganisation = ({ words }: Phrase) =>
+  ORGANISATION_WORDS.isIn(words) || (words.length > 2 && ORGANISATION_ENDINGS.ends(words));
+
+export const hasBusinessWord = (phrase: Phrase) =>
+  namesOrganisation(phrase) || TRADE_WORDS.isIn(phrase.words);
 
 const GENERIC_WORDS = [
   LEGAL_FORMS,
@@ -58,7 +62,9 @@ export function isPlace({ text, words }: Phrase): boolean {
 }
 
 export const isSlogan = ({ text, words }: Phrase) =>
-  (words.length > 1 && SLOGAN_WORDS.isIn(words)) || /^["“]|[!?]$/.test(text);
+  (words.length > 1 && SLOGAN_WORDS.isIn(words)) ||
+  (words.length > 2 && /^["“]/.test(text)) ||
+  /[!?]$/.test(text);
 
 /** Running text, where a name or title would have capitals. */
 export function isSentence({ text }: Phrase): boolean {
@@ -75,12 +81,15 @@ export const isOnlyDegrees = ({ words }: Phrase) =>
 export const lengthInWords = ({ text, words }: Phrase) =>
   hasEastAsian(text) ? words.length / 2 : words.length;
 
+/** "@acme", "/acme", "#acme" or "acme_tools", perhaps after an icon that was read as letters. */
+const HANDLE = /^(?:\S{1,2} )?(?:@|\/\p{Ll}|#\p{L}{3}|[a-z]+_\w+$)/u;
+
 /** Tax numbers, opening hours, handles, stray labels and watermarks belong in no field. */
 export function isSmallPrint({ text, words }: Phrase): boolean {
   return (
     (IDENTIFIER_LABELS.begins(words) && /\d{3}/.test(text)) ||
-    (WEEKDAYS.isIn(words) && hasDigit(text) && /\d ?(?:[ap]\.?m|h)\b|\d[:.]\d\d/i.test(text)) ||
-    /^(?:@|#\p{L}{3})/u.test(text) ||
+    (WEEKDAYS.isIn(words) && /\d ?(?:[ap]\.?m|h|uhr)\b|\d[:.h]\d\d/i.test(text)) ||
+    HANDLE.test(text) ||
     (SOCIAL_NETWORKS.isIn(words) && /[:/@]/.test(text)) ||
     CONTACT_LABELS.has(text) ||
     WATERMARKS.isIn(words)

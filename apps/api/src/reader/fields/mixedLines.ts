@@ -9,6 +9,7 @@ import {
   isPlace,
   isTitle,
 } from './kinds';
+import { isInitial } from './names/nameOrder';
 import { parseName } from './names/parseName';
 import { slicePhrase, stretchOf, trimPhrase, type Phrase } from './phrase';
 import { EAST_ASIAN_CHARACTER, hasDigit, hasEastAsian } from './scripts';
@@ -41,7 +42,7 @@ function isPerson(phrase: Phrase): boolean {
 function isKnownPerson(phrase: Phrase): boolean {
   const name = parseName(phrase.text);
   if (!name || !isPerson(phrase)) return false;
-  const known = [name.hasKnownGivenName, name.hasKnownFamilyName];
+  const known = [name.hasKnownGivenName || isInitial(name.first), name.hasKnownFamilyName];
   return isEnglishWord(name.last) ? known.every(Boolean) : known.some(Boolean);
 }
 
@@ -107,6 +108,7 @@ const DIVIDERS: Divider[] = [
     divides: (first, second) =>
       isAboutWork(first) !== isAboutWork(second) || hasDigit(first.text + second.text),
   },
+  { gap: / (?:trading as|t\/a|d\/?b\/?a) /gi, divides: hasLegalForm },
   { gap: / (?:at|@) (?!law|large)/gi, divides: isAboutWork },
   { gap: /[,:|/•·–—]| -|- | ?(?=\([^)]+\)$)| (?=\d)/g, divides: holdDifferentFields },
   {

@@ -5,6 +5,7 @@ import {
   hasJobWord,
   hasLegalForm,
   isDepartment,
+  isGeneric,
   isOnlyDegrees,
   isPlace,
   isSlogan,
@@ -33,6 +34,9 @@ type NameCandidate = Candidate & { name: PersonName };
 /** Traders put their name in one corner and their number in the other. */
 const WHOLE_ROW = 60;
 
+/** Before a whole name these are initials, or else Don, Monsieur and Contador Público. */
+const MAY_BE_HONORIFIC = /^(?:D|M|C\.P)\. \p{L}{3,} \p{L}{2}/u;
+
 function wordEvidence(phrase: Phrase, name: PersonName, { mailboxes }: Card): Evidence {
   // Initials can spell anything, and Dean Carpenter is neither a dean nor a carpenter.
   const isBeyondDoubt =
@@ -47,15 +51,14 @@ function wordEvidence(phrase: Phrase, name: PersonName, { mailboxes }: Card): Ev
   return {
     knownGivenName: [name.hasKnownGivenName, 2.2],
     knownFamilyName: [name.hasKnownFamilyName, 1.8],
-    endsInGivenName: [
-      !name.hasKnownFamilyName && isGivenName(name.last) && !isEnglishWord(name.last),
-      1,
-    ],
     honorificOrDegree: [name.isIntroduced, 3],
     hasInitial: [/(?:^| )\p{Lu}\./u.test(phrase.text), 1.5],
+    spaceAfterFamilyName: [
+      hasEastAsian(phrase.text) && phrase.text === `${name.last} ${name.first}`,
+      1.2,
+    ],
     oneWord: [name.last === '', -3],
     onlyALabel: [phrase.isRemnant && name.last === '' && !name.hasKnownGivenName, -2],
-    twoCharacters: [name.words.join('').length === 2, -0.7],
     givenNameByItsNumber: [
       phrase.isRemnant && name.hasKnownGivenName && ordinaryWords.length === 0,
       2.2,
@@ -100,8 +103,8 @@ function layoutEvidence(phrase: Phrase, { phrases, phoneLines, isBadge }: Card):
     ],
     largePrint: [phrase.size > 1.15, 1],
     smallPrint: [phrase.size < 0.9, -0.7],
-    largestOnBadge: [isBadge && (isLargest(phrase, phrases) || isUnderNickname), 3],
-    nickname: [under !== undefined && isNicknameOf(phrase, under), -2],
+    badgesNameSomeone: [isBadge, 1],
+    largestOnBadge: [isBadge && (isLargest(phrase, phrases) || isUnderNickname), 2],
     spacedCharacters: [hasEastAsian(phrase.text), 0.3 * phrase.parts.length],
   };
 }
@@ -115,17 +118,18 @@ function agreementEvidence(
   const { words } = name;
   const spells = (mailbox: string) => mailboxSpells(mailbox, words);
   const isCompany = company !== undefined && sharesPrint(company, phrase);
-  const startsCompany = !isCompany && company?.words.join('').startsWith(words.join('')) === true;
+  const [heading] = company?.parts ?? [];
   return {
     spelledInEmail: [card.mailboxes.some(spells), 4],
     spelledInFreeEmail: [
-      (!isCompany || name.hasKnownGivenName) && card.freeMailboxes.some(spells),
+      (!isCompany || name.hasKnownGivenName || name.hasKnownFamilyName) &&
+        card.freeMailboxes.some(spells),
       1.5,
     ],
     initialsInEmail: [card.mailboxes.some((mailbox) => mailboxHasInitials(mailbox, words)), 2.5],
     spellsTheDomain: [card.brands.some((brand) => brandSpells(brand, words)), -1],
     likeliestCompany: [isCompany, -0.8],
-    startsTheCompany: [startsCompany, -2],
+    underKindOfBusiness: [heading !== undefined && isCompany && isGeneric(heading), -2.5],
     companyIsElsewhere: [company !== undefined && !isCompany, 0.7],
   };
 }
@@ -147,6 +151,6 @@ export function nameCandidates(card: Card, company?: Phrase): NameCandidate[] {
         ...layoutEvidence(phrase, card),
         ...agreementEvidence(phrase, name, card, company),
       });
-      return [{ phrase, name, likelihood }];
+      return [{ phrase, name, likelihood, isUnconfirmed: MAY_BE_HONORIFIC.test(phrase.text) }];
     });
 }

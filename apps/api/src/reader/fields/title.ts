@@ -19,7 +19,7 @@ import { countLetters, hasDigit, shareScript } from './scripts';
 import { brandEchoes, brandSpells } from './spelling';
 import { ORGANISATION_WORDS } from './words/companies';
 import { DEGREES } from './words/people';
-import { JOB_WORDS } from './words/titles';
+import { JOB_WORDS, OPENING_QUALIFIERS } from './words/titles';
 
 /** Joins a title that wraps: "Head of" above "Design", or "Regional Sales" above "Manager". */
 function withSecondLine(upper: Phrase, phrases: Phrase[]): Phrase {
@@ -27,7 +27,7 @@ function withSecondLine(upper: Phrase, phrases: Phrase[]): Phrase {
   if (!lower || !areAligned(upper, lower) || !areOneSize(upper, lower)) return upper;
   if (hasLegalForm(lower) || (upper.text.endsWith(',') && isDepartment(lower))) return upper;
   const wraps = hasJobWord(upper)
-    ? runsOn(upper, lower)
+    ? runsOn(upper, lower) || (OPENING_QUALIFIERS.ends(upper.words) && isFieldOfWork(lower))
     : isFieldOfWork(upper) &&
       hasJobWord(lower) &&
       (runsOn(upper, lower) || lower.words.length === 1);
@@ -48,7 +48,7 @@ function wordEvidence(phrase: Phrase, { brands, isBadge }: Card): Evidence {
     degrees: [isUnknown && (DEGREES.begins(words) || isOnlyDegrees(phrase)), -3],
     place: [isUnknown && isPlace(phrase), -3],
     tooShort: [isUnknown && countLetters(text) < 5, -2],
-    endsAsOrganisation: [ORGANISATION_WORDS.ends(words) && !JOB_WORDS.begins(words), -1.5],
+    endsAsOrganisation: [ORGANISATION_WORDS.ends(words) && !JOB_WORDS.begins(words), -2],
     legalForm: [hasLegalForm(phrase), -5],
     spellsTheDomain: [brands.some((brand) => matchesBrand(brand, words)), -3],
     slogan: [isSlogan(phrase), -2.5],
@@ -77,6 +77,7 @@ function layoutEvidence(phrase: Phrase, phrases: Phrase[], name?: Phrase): Evide
     besideName: [isBeside, 0.7],
     taglineOfLogo: [!isNear && (above(phrase, phrases)?.size ?? 0) > 1.2 * phrase.size, -1],
     largerThanName: [phrase.size > 1.1 * name.size, -1],
+    setAsALogo: [phrase.size > 1.6 * Math.max(name.size, 1), -4],
     besideContactDetail: [phrase.isRemnant, -1.5],
   };
 }

@@ -18,8 +18,9 @@ type FoundPhone = PrintedNumber & { label?: PhoneLabel; legibility: number };
 /** American ZIP+4, Brazilian, Japanese and Portuguese postcodes. */
 const POSTCODE_SHAPE = /^(?:\d{5}-\d{3,4}|\d{3}-\d{4}|\d{4}-\d{3})$/;
 
-/** Korean and Brazilian tax numbers. */
-const TAX_NUMBER_SHAPE = /^(?:[1-9]\d\d-\d\d-\d{5}|\d{3}\.\d{3}\.\d{3}-\d\d)$/;
+/** Korean and Brazilian tax numbers, and the groups of four under a barcode. */
+const IDENTIFIER_SHAPE =
+  /^(?:[1-9]\d\d-\d\d-\d{5}|\d{3}\.\d{3}\.\d{3}-\d\d|[1-9]\d{3}(?: \d{4}){2,})$/;
 
 function phoneLikelihood(
   printed: PrintedNumber,
@@ -52,7 +53,7 @@ function phoneLikelihood(
       POSTCODE_SHAPE.test(number) && (countLetters(text) > 8 || text.includes('〒')),
       -3.5,
     ],
-    shapedLikeATaxNumber: [TAX_NUMBER_SHAPE.test(number), -3],
+    shapedLikeAnIdentifier: [IDENTIFIER_SHAPE.test(number), -3],
     garbled: [!isInUse && isGarbled(phrase), -3],
     partOfACode: [!isLabelled && (/[A-Z\d][A-Z]$/.test(opening) || /^[A-Z]+\d/.test(closing)), -3],
   });

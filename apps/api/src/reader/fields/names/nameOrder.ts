@@ -15,8 +15,11 @@ const EAST_ASIAN_SYLLABLES =
 /** "J.", "J.-P.", and a shortened name such as "Md." or "Mª". */
 export const isInitial = (word: string) => /^(?:\p{Lu}\.-?)*\p{Lu}(?:\p{L}?\.|ª)?$/u.test(word);
 
+/** "Son of" and "daughter of" in Malaysia and Singapore. */
+export const CHILD_OF = /^(?:a\/[lp]|[sd]\/o)$/i;
+
 export const isParticle = (word: string) =>
-  !/^\p{Lu}(?:\.|$)/u.test(word) && NAME_PARTICLES.has(word);
+  CHILD_OF.test(word) || (!/^\p{Lu}(?:\.|$)/u.test(word) && NAME_PARTICLES.has(word));
 
 export const isFamilyName = (text: string) =>
   FAMILY_NAMES.ends(wordsOf(text)) || LEADING_SURNAMES.has(text);
@@ -61,6 +64,19 @@ const divideAt = (words: string[], start: number): Division => [
   words.slice(0, start),
   words.slice(start),
 ];
+
+/** "Smit, Jan", "Seo, Ji-ho" and "Ji Ho, Seo"; in "Lim Mei Ling, Grace" it adds a given name. */
+export function divideAtComma(opening: string[], closing: string[]): Division | undefined {
+  const [next = ''] = closing;
+  if (closing.length > 2) return undefined;
+  if (opening.length === 1) {
+    const isInverted = isGivenName(next) || isInEastAsianOrder([...opening, ...closing]);
+    return isInverted ? [closing, opening] : undefined;
+  }
+  if (isInEastAsianOrder([...closing, ...opening])) return [opening, closing];
+  const [given, family] = divideName(opening);
+  return isGivenName(next) ? [[...closing, ...given], family] : undefined;
+}
 
 export function divideName(words: string[]): Division {
   if (words.length === 1) return [words, []];

@@ -6,7 +6,8 @@ import type { PersonName } from './personName';
 
 /** The text as a person's name, if it is written like one. */
 export function parseName(text: string): PersonName | undefined {
-  const [, label = '', labelled = ''] = /^([^:]+:|call ) ?(.+)$/i.exec(text) ?? [];
+  const [, label = '', labelled = ''] =
+    /^([^:]+:|call |ask for |falar com ) ?(.+?)(?: on| at)?$/i.exec(text) ?? [];
   if (NAME_LABELS.has(label)) {
     const name = parseName(labelled);
     return name && { ...name, isIntroduced: true };

@@ -7,7 +7,9 @@ private limited, pty, pte, sdn bhd, bhd, berhad, tbk, *gmbh, mbh, kgaa, ohg, gbr
 sarl, eurl, sasu, selarl, sprl, bvba, srl, srls, ltda, eireli, sa de cv, s de rl, sp z oo, sro,
 kft, zrt, nyrt, oyj, ltd şti, san ve tic, san tic, công ty cổ phần, fze, fzco, fzc, fz llc, dmcc,
 wll, pjsc, jsc, tnhh, công ty, cty, ооо, зао, оао, 株式会社, 有限会社, 合同会社, 合資会社,
-合名会社, 法人, 公司, 有限公司, 股份有限公司, 有限责任公司, 주식회사, 유한회사, 법인`);
+合名会社, 法人, 国立大学法人, 公立大学法人, 学校法人, 医療法人, 独立行政法人, 社会福祉法人,
+一般社団法人, 一般財団法人, 公益社団法人, 公益財団法人, 財團法人, 社團法人, 公司, 有限公司,
+股份有限公司, 有限责任公司, 주식회사, 유한회사, 법인, 사단법인, 재단법인`);
 
 /** Legal forms that are also initials, states or words, and count only after a name. */
 export const CLOSING_LEGAL_FORMS = new WordList(`
@@ -25,16 +27,16 @@ export const ORGANISATION_WORDS = new WordList(`
 *systems, *associates, partners, partnership, ventures, brothers, bros, sons, agency, agencies,
 firm, labs, laboratories, laboratory, *studio, studios, works, mills, factory, traders,
 *university, college, institute, institution, school, academy, polytechnic, *hospital, hospitals,
-*clinic, centre, center, foundation, association, society, federation, council, chamber,
-chambers, commission, authority, ministry, embassy, consulate, bureau, trust, fund, union,
-alliance, cooperative, bank, volksbank, raiffeisenbank, church, museum, library, gallery, club,
-hotel, hotels, resort, resorts, inn, restaurant, cafe, bistro, grill, bakery, brewery, winery,
-salon, boutique, shop, store, stores, mart, emporium, pharmacy, garage, farm, farms, airlines,
-airways, motors, law office, law offices, establishment, city of, county of, state of,
-government of, department of state, pub, tavern, diner, deli, lounge, steakhouse, supermarket,
-gym, barbershop, parlour, parlor, hostel, motel, lodge, guest house, vineyards, theatre, theater,
-gruppe, *universität, *hochschule, *institut, *klinik, *klinikum, krankenhaus, *praxis, *kanzlei,
-*büro, *agentur, *werk, *werke, *werkstatt, *verlag, *verband, *verein, *zentrum, *gesellschaft,
+*clinic, centre, center, foundation, association, society, federation, council, chamber, chambers,
+commission, authority, ministry, embassy, consulate, bureau, trust, fund, union, alliance,
+cooperative, bank, volksbank, raiffeisenbank, church, museum, library, gallery, club, hotel,
+hotels, resort, resorts, inn, restaurant, cafe, bistro, grill, bakery, brewery, winery, salon,
+boutique, shop, store, stores, mart, emporium, pharmacy, garage, farm, farms, airlines, airways,
+motors, law office, law offices, establishment, city of, county of, state of, government of,
+department of state, pub, tavern, diner, deli, lounge, steakhouse, supermarket, gym, barbershop,
+parlour, parlor, hostel, motel, lodge, guest house, vineyards, theatre, theater, gruppe,
+*universität, *hochschule, *institut, *klinik, *klinikum, krankenhaus, *praxis, *kanzlei, *büro,
+*agentur, *werk, *werke, *werkstatt, *verlag, *verband, *verein, *zentrum, *gesellschaft,
 stiftung, *apotheke, sparkasse, autohaus, bäckerei, metzgerei, druckerei, brauerei, schreinerei,
 tischlerei, gasthof, gasthaus, weingut, *fabrik, *manufaktur, *schule, imprimerie, pharmacie,
 brasserie, pâtisserie, librairie, menuiserie, auberge, söhne, groupe, société, cabinet, agence,
@@ -52,11 +54,20 @@ associati, banca, groep, universiteit, hogeschool, *kantoor, *bedrijf, universit
 yliopisto, grupa, uniwersytet, politechnika, szkoła, kancelaria, biuro, zakład, przedsiębiorstwo,
 firma, gabinet, sklep, hurtownia, pracownia, centrum, univerzita, egyetem, üniversitesi,
 hastanesi, bankası, sanayi, ticaret, bürosu, universitas, universiti, toko, syarikat, kedai,
-đại học, ngân hàng, tập đoàn, bệnh viện, cửa hàng, trung tâm, 集团, 集團, 大学, 大學, 学院, 學院,
-学校, 銀行, 银行, 病院, 医院, 醫院, 診所, 事務所, 事务所, 研究所, 研究院, 協会, 协会, 協會, 組合,
-機構, 商事, 商会, 商店, 商行, 工業, 産業, 製作所, 工務店, 工房, 酒店, 飯店, 企業, 實業, 实业,
+ministère, ministerio, ministero, *ministerium, ministerie, ministerstwo, ministerul, bakanlığı,
+kementerian, pemerintah, lembaga, dinas, ambassade, embajada, embaixada, ambasciata, botschaft,
+bundesamt, municipality, mairie, ville de, ayuntamiento, ajuntament, municipalidad, prefeitura,
+gobierno, governo, comune di, gemeente, kommun, kommune, urząd, belediyesi, câmara municipal,
+depósito, carnicería, taquería, cafetería, veterinaria, osteria, agriturismo, château, restoran,
+warung, yayasan, koperasi, eczanesi, khách sạn, nhà hàng, đại học, ngân hàng, tập đoàn, bệnh viện,
+cửa hàng, trung tâm, 集团, 集團, 大学, 大學, 学院, 學院, 学校, 銀行, 银行, 病院, 医院, 醫院, 診所,
+事務所, 事务所, 研究所, 研究院, 協会, 协会, 協會, 組合, 機構, 商事, 商会, 商店, 商行, 工業, 産業,
+製作所, 工務店, 工房, 市役所, 政府, 食堂, 旅館, 餐厅, 餐廳, 식당, 酒店, 飯店, 企業, 實業, 实业,
 クリニック, ホテル, スタジオ, ホールディングス, 그룹, 대학교, 연구원, 은행, 병원, 의원, 사무소,
 협회, 재단, 공사, 공단, 산업, 상사, 학원`);
+
+/** East Asian shops, works and public bodies are told by their last character. */
+export const ORGANISATION_ENDINGS = new WordList('店, 庵, 館, 馆, 社, 院, 厂, 廠, 市, 県, 省, 庁');
 
 /** Lines of business. They end many company names, but also fill slogans and lists of services. */
 export const TRADE_WORDS = new WordList(`

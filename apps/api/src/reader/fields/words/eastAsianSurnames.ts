@@ -47,5 +47,6 @@ tang deng feng cao peng zeng xiao tian dong pan yuan cai jiang yu du ye cheng su
 zhong cui tan fan liao fang zou xiong qiu hou qin xue gu qian chang hsu hsieh tsai kuo chiu chou chao
 chan wong cheung lau leung lam ng ho chow tsang yip kwok lee lim ong goh teo chua koh tay yeo toh low sim
 chong chia foo yap khoo ooi kim park choi jung jeong kang cho yoon yun jang han oh seo shin kwon hwang ahn
-ryu jeon hong bae baek nguyen tran le pham hoang huynh phan vu vo dang bui do ngo duong truong dinh`),
+ryu jeon hong bae baek yoo kwak noh roh pyo byun suh cha koo heo sohn
+nguyen tran le pham hoang huynh phan vu vo dang bui do ngo duong truong dinh`),
 );

@@ -59,6 +59,6 @@ export const FAMILY_NAMES = new WordList([ENDINGS, ENGLISH, EUROPEAN, ASIAN_AND_
 
 /** What the packaged list of given names lacks: shortened forms, and most of India and Japan. */
 export const MORE_GIVEN_NAMES = new WordList(`
-mohd, muhd, *esh, *ndra, *nder, *deep, *preet, *jeet, *jit, *bhai, *kant, *kanth, *nath,
-*shankar, *prakash, *nivas, *dhar, *anshu, *hiro, *yuki, *hiko, *suke, *ichi, *taro, *nori,
-*yoshi, *toshi, *aki, *fumi, *iko`);
+mohd, muhd, moh, muh, moch, abd, fco, chas, geo, robt, thos, *esh, *ndra, *nder, *deep, *preet,
+*jeet, *jit, *bhai, *kant, *kanth, *nath, *shankar, *prakash, *nivas, *dhar, *anshu, *hiro, *yuki,
+*hiko, *suke, *ichi, *taro, *nori, *yoshi, *toshi, *aki, *fumi, *iko`);

@@ -17,7 +17,7 @@ const HOME = 'h, r, home, res, resi, residence, privat, privé, domicile, 自宅
 const WORK = `
 t, p, o, d, w, tel, tele, telephone, phone, phones, ph, pho, office, off, work, business, bus,
 direct, dir, direct line, direct dial, ddi, did, dl, main, desk, landline, board, switchboard,
-reception, voice, call, call us, contact, toll free, freephone, hotline, helpline, pbx, pabx,
+reception, voice, call, call us, contact, toll free, freephone, hotline, helpline, pbx, pabx, uan,
 trunkline, telefon, fon, zentrale, durchwahl, büro, bureau, fixe, standard, teléfono, teléfonos,
 tels, telf, tlf, tfno, tfn, oficina, directo, conmutador, telefone, fone, fones, ufficio,
 telefoon, direkt, växel, puh, telp, telepon, đt, điện thoại, sđt, тел, 電話, 电话, 直通, 代表,
