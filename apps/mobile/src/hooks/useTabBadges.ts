@@ -4,7 +4,7 @@ import { isUnread } from '../sync/scans/scanJob';
 import { useMembership } from './useMembership';
 import { useNow } from './useNow';
 import { useRecords } from './useRecords';
-import { useScans } from './useScans';
+import { useScans } from './scan/useScans';
 
 /** What is waiting for this person: their own scans, and their own tasks. */
 export function useTabBadges() {

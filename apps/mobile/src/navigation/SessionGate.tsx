@@ -1,6 +1,6 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { useLinkedInviteCode } from '../hooks/useLinkedInviteCode';
+import { useLinkedInviteCode } from '../hooks/team/useLinkedInviteCode';
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
 import { clearReminders } from '../lib/reminders';

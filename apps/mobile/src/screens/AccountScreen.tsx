@@ -11,10 +11,10 @@ import { NameForm } from '../components/team/NameForm';
 import { OwnerHandover, type HandoverStep } from '../components/team/OwnerHandover';
 import { useAction } from '../hooks/useAction';
 import { useAppearance } from '../hooks/useAppearance';
-import { useDeleteAccount } from '../hooks/useDeparture';
+import { useDeleteAccount } from '../hooks/team/useDeparture';
 import { useMembership } from '../hooks/useMembership';
 import { useSession } from '../hooks/useSession';
-import { useTeamChanges } from '../hooks/useTeamChanges';
+import { useTeamChanges } from '../hooks/team/useTeamChanges';
 
 const APPEARANCES = [
   { value: 'system', label: 'System' },

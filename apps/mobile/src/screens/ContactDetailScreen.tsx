@@ -16,7 +16,7 @@ import { Notice } from '../components/Notice';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { Segments } from '../components/Segments';
 import { ContactTasks } from '../components/tasks/ContactTasks';
-import { useContactActivity } from '../hooks/useContactActivity';
+import { useContactActivity } from '../hooks/contacts/useContactActivity';
 import { useMembership } from '../hooks/useMembership';
 import { useRecord } from '../hooks/useRecord';
 import { useSheet } from '../hooks/useSheet';

@@ -4,7 +4,7 @@ import { DeletedCard } from '../components/cleanUp/DeletedCard';
 import { EmptyState } from '../components/EmptyState';
 import { ManagersOnly } from '../components/ManagersOnly';
 import { useAction } from '../hooks/useAction';
-import { useDeletedContacts, type DeletedContact } from '../hooks/useDeletedContacts';
+import { useDeletedContacts, type DeletedContact } from '../hooks/contacts/useDeletedContacts';
 import { useMembership } from '../hooks/useMembership';
 import { useToast } from '../hooks/useToast';
 import { useWorkspace } from '../hooks/useWorkspace';

@@ -3,7 +3,7 @@ import { CleanUpList } from '../components/cleanUp/CleanUpList';
 import { PairCard } from '../components/cleanUp/PairCard';
 import { EmptyState } from '../components/EmptyState';
 import { ManagersOnly } from '../components/ManagersOnly';
-import { useLikelyDuplicates } from '../hooks/useLikelyDuplicates';
+import { useLikelyDuplicates } from '../hooks/contacts/useLikelyDuplicates';
 import { useMembership } from '../hooks/useMembership';
 import { plural } from '../lib/plural';
 import type { ScreenProps } from '../navigation/routes';

@@ -4,7 +4,7 @@ import { BrochuresEditor } from '../components/share/BrochuresEditor';
 import { ImageField } from '../components/share/ImageField';
 import { ItemsEditor } from '../components/share/ItemsEditor';
 import { PageForm } from '../components/share/PageForm';
-import { usePageEditor } from '../hooks/usePageEditor';
+import { usePageEditor } from '../hooks/share/usePageEditor';
 import { useSavedQuery } from '../hooks/useSavedQuery';
 
 /** Opened from the Share tab, once that has the booth. */

@@ -10,7 +10,7 @@ import { FormTextField } from '../components/FormTextField';
 import { SectionTitle } from '../components/SectionTitle';
 import { ImageField } from '../components/share/ImageField';
 import { PageForm } from '../components/share/PageForm';
-import { usePageEditor } from '../hooks/usePageEditor';
+import { usePageEditor } from '../hooks/share/usePageEditor';
 import { useSavedQuery } from '../hooks/useSavedQuery';
 import { useServices } from '../hooks/useServices';
 

@@ -9,7 +9,7 @@ import { FormScreen } from '../components/FormScreen';
 import { TagsField } from '../components/pickers/TagsField';
 import { RoleGate } from '../components/RoleGate';
 import { useAction } from '../hooks/useAction';
-import { useContactForm } from '../hooks/useContactForm';
+import { useContactForm } from '../hooks/contacts/useContactForm';
 import { useCurrentEvent } from '../hooks/useCurrentEvent';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useRecord } from '../hooks/useRecord';

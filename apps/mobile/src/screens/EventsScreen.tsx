@@ -4,7 +4,7 @@ import { RowGroup } from '../components/RowGroup';
 import { EventRow } from '../components/setup/EventRow';
 import { SetupList } from '../components/setup/SetupList';
 import { useAction } from '../hooks/useAction';
-import { useContactCount } from '../hooks/useContactCount';
+import { useContactCount } from '../hooks/contacts/useContactCount';
 import { useCurrentEvent } from '../hooks/useCurrentEvent';
 import { useMembership } from '../hooks/useMembership';
 import { useNow } from '../hooks/useNow';

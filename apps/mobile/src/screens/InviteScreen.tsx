@@ -12,7 +12,7 @@ import { useAction } from '../hooks/useAction';
 import { useMembership } from '../hooks/useMembership';
 import { useSavedQuery } from '../hooks/useSavedQuery';
 import { useServices } from '../hooks/useServices';
-import { useTeamChanges } from '../hooks/useTeamChanges';
+import { useTeamChanges } from '../hooks/team/useTeamChanges';
 import type { ScreenProps } from '../navigation/routes';
 
 const TITLE = 'Invite people';

@@ -7,7 +7,7 @@ import { ScrollScreen } from '../components/ScrollScreen';
 import { OfflineBanner } from '../components/sync/OfflineBanner';
 import { MemberRow } from '../components/team/MemberRow';
 import { MemberSheet } from '../components/team/MemberSheet';
-import { useMemberActions } from '../hooks/useMemberActions';
+import { useMemberActions } from '../hooks/team/useMemberActions';
 import { useMembership } from '../hooks/useMembership';
 import { useRecords } from '../hooks/useRecords';
 import { useRefresh } from '../hooks/useRefresh';

@@ -9,7 +9,7 @@ import { ManagersOnly } from '../components/ManagersOnly';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { Text } from '../components/Text';
 import { useMembership } from '../hooks/useMembership';
-import { useMergeActions } from '../hooks/useMergeActions';
+import { useMergeActions } from '../hooks/contacts/useMergeActions';
 import { useRecord } from '../hooks/useRecord';
 import type { ScreenProps } from '../navigation/routes';
 import { spacing } from '../theme';

@@ -6,7 +6,7 @@ import { PileList } from '../components/scan/PileList';
 import { Screen } from '../components/Screen';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { OfflineBanner } from '../components/sync/OfflineBanner';
-import { usePile } from '../hooks/usePile';
+import { usePile } from '../hooks/scan/usePile';
 import type { PileEntry } from '../lib/pile';
 import { plural } from '../lib/plural';
 import type { ScreenProps } from '../navigation/routes';

@@ -1,7 +1,7 @@
 import { ScanReview } from '../components/scan/ScanReview';
 import { Screen } from '../components/Screen';
-import { useScan } from '../hooks/useScan';
-import { useScans } from '../hooks/useScans';
+import { useScan } from '../hooks/scan/useScan';
+import { useScans } from '../hooks/scan/useScans';
 import { useToast } from '../hooks/useToast';
 import { nextToReview } from '../lib/pile';
 import type { ScreenProps } from '../navigation/routes';

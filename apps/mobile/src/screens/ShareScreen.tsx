@@ -9,7 +9,7 @@ import { OfflineBanner } from '../components/sync/OfflineBanner';
 import { useMembership } from '../hooks/useMembership';
 import { useRefresh } from '../hooks/useRefresh';
 import { useSavedQuery } from '../hooks/useSavedQuery';
-import type { PageName } from '../hooks/useSavePage';
+import type { PageName } from '../hooks/share/useSavePage';
 import type { TabProps } from '../navigation/routes';
 
 const SEGMENTS = [

@@ -3,7 +3,7 @@ import { TagDot } from '../components/pickers/TagDot';
 import { Row } from '../components/Row';
 import { RowGroup } from '../components/RowGroup';
 import { SetupList } from '../components/setup/SetupList';
-import { useContactCount } from '../hooks/useContactCount';
+import { useContactCount } from '../hooks/contacts/useContactCount';
 import { useMembership } from '../hooks/useMembership';
 import { useRecords } from '../hooks/useRecords';
 import { plural } from '../lib/plural';

@@ -3,7 +3,7 @@ import { EntryScreen } from '../components/entry/EntryScreen';
 import { AccountLinks } from '../components/entry/AccountLinks';
 import { FormTextField } from '../components/FormTextField';
 import { Segments } from '../components/Segments';
-import { useTeamChoiceForm } from '../hooks/useTeamChoiceForm';
+import { useTeamChoiceForm } from '../hooks/team/useTeamChoiceForm';
 
 /** `inviteCode` comes from a link, and is only filled in: joining always takes a tap. */
 type Props = { inviteCode: string | null };

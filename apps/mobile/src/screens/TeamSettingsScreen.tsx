@@ -6,10 +6,10 @@ import { RowGroup } from '../components/RowGroup';
 import { OfflineBanner } from '../components/sync/OfflineBanner';
 import { NameForm } from '../components/team/NameForm';
 import { OwnerHandover, type HandoverStep } from '../components/team/OwnerHandover';
-import { useLeaveTeam } from '../hooks/useDeparture';
+import { useLeaveTeam } from '../hooks/team/useDeparture';
 import { useMembership } from '../hooks/useMembership';
 import { useRecords } from '../hooks/useRecords';
-import { useTeamChanges } from '../hooks/useTeamChanges';
+import { useTeamChanges } from '../hooks/team/useTeamChanges';
 import { formatDay } from '../lib/dates';
 import { currentMembers } from '../lib/members';
 

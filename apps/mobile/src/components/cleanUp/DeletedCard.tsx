@@ -1,7 +1,7 @@
 import { contactLabel, RESTORE_DAYS } from '@cardhaul/domain';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { StyleSheet, View } from 'react-native';
-import type { DeletedContact } from '../../hooks/useDeletedContacts';
+import type { DeletedContact } from '../../hooks/contacts/useDeletedContacts';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { Card } from '../Card';

@@ -1,5 +1,5 @@
 import { mediaUrl } from '@cardhaul/domain';
-import type { Recording } from '../../hooks/useVoiceRecorder';
+import type { Recording } from '../../hooks/notes/useVoiceRecorder';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { NoteComposer } from '../notes/NoteComposer';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useCopy } from '../../hooks/useCopy';
-import { useOpenDetail } from '../../hooks/useOpenDetail';
+import { useOpenDetail } from '../../hooks/contacts/useOpenDetail';
 import type { Detail } from '../../lib/contactDetails';
 import { spacing } from '../../theme';
 import { IconButton } from '../IconButton';

@@ -1,7 +1,7 @@
 import { canWrite, contactLabel, toVCard, type Contact, type Task } from '@cardhaul/domain';
 import { useAction } from '../../hooks/useAction';
 import { useCopy } from '../../hooks/useCopy';
-import { useDeleteContact } from '../../hooks/useDeleteContact';
+import { useDeleteContact } from '../../hooks/contacts/useDeleteContact';
 import { useMembership } from '../../hooks/useMembership';
 import { useServices } from '../../hooks/useServices';
 import { contactAsText } from '../../lib/contactDetails';

@@ -1,7 +1,7 @@
 import { canWrite, type Contact } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMembership } from '../../hooks/useMembership';
-import { useOpenDetail } from '../../hooks/useOpenDetail';
+import { useOpenDetail } from '../../hooks/contacts/useOpenDetail';
 import { useSheet } from '../../hooks/useSheet';
 import { emailDetails, phoneDetails, websiteDetails, type Detail } from '../../lib/contactDetails';
 import { ActionSheet } from '../ActionSheet';

@@ -1,6 +1,6 @@
 import type { ReadFieldName, Reading } from '@cardhaul/domain';
 import { useController } from 'react-hook-form';
-import type { ContactControl } from '../../hooks/useContactForm';
+import type { ContactControl } from '../../hooks/contacts/useContactForm';
 import { useSheet } from '../../hooks/useSheet';
 import { linesFor, showsDoubtfulValue } from '../../lib/scanFields';
 import { IconButton } from '../IconButton';

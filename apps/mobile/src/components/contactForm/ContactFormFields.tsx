@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import type { ContactForm } from '../../hooks/useContactForm';
+import type { ContactForm } from '../../hooks/contacts/useContactForm';
 import { useRecords } from '../../hooks/useRecords';
 import { sortFields } from '../../lib/customFields';
 import { EventField } from '../pickers/EventField';

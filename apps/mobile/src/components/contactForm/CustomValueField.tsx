@@ -1,7 +1,7 @@
 import { LIMITS, unique, type CustomField } from '@cardhaul/domain';
 import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
-import type { ContactControl } from '../../hooks/useContactForm';
+import type { ContactControl } from '../../hooks/contacts/useContactForm';
 import { DateField } from '../DateField';
 import { OptionField } from '../OptionField';
 import { TextField } from '../TextField';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@cardhaul/domain';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { ContactControl } from '../../hooks/useContactForm';
+import type { ContactControl } from '../../hooks/contacts/useContactForm';
 import { spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Pill } from '../Pill';

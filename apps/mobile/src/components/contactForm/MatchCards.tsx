@@ -1,7 +1,7 @@
 import { contactLabel, isDuplicate, type Contact, type Match } from '@cardhaul/domain';
 import { StyleSheet, View } from 'react-native';
-import type { ContactForm } from '../../hooks/useContactForm';
-import { useFormMatches } from '../../hooks/useFormMatches';
+import type { ContactForm } from '../../hooks/contacts/useContactForm';
+import { useFormMatches } from '../../hooks/contacts/useFormMatches';
 import { useStyles } from '../../hooks/useTheme';
 import type { SaveChoice } from '../../lib/contactForm';
 import { spacing, type Theme } from '../../theme';

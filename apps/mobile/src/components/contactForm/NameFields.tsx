@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { ContactForm } from '../../hooks/useContactForm';
+import type { ContactForm } from '../../hooks/contacts/useContactForm';
 import { spacing } from '../../theme';
 import { CardTextField, type CardReading } from './CardTextField';
 

@@ -1,7 +1,7 @@
 import { PHONE_LABELS } from '@cardhaul/domain';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import type { ContactControl } from '../../hooks/useContactForm';
+import type { ContactControl } from '../../hooks/contacts/useContactForm';
 import { useSheet } from '../../hooks/useSheet';
 import { PHONE_LABEL_NAMES } from '../../lib/contactDetails';
 import { sizes, spacing } from '../../theme';

@@ -1,6 +1,6 @@
 import { LIMITS, canManage, contactLabel, isDuplicate } from '@cardhaul/domain';
-import type { ContactForm } from '../../hooks/useContactForm';
-import { useFormMatches } from '../../hooks/useFormMatches';
+import type { ContactForm } from '../../hooks/contacts/useContactForm';
+import { useFormMatches } from '../../hooks/contacts/useFormMatches';
 import { useMembership } from '../../hooks/useMembership';
 import type { SaveChoice } from '../../lib/contactForm';
 import { Button } from '../Button';

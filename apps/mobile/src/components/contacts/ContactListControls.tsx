@@ -1,7 +1,7 @@
 import { LIMITS, memberName, type Member, type Tag, type TeamEvent } from '@cardhaul/domain';
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { ContactListState } from '../../hooks/useContactList';
+import type { ContactListState } from '../../hooks/contacts/useContactList';
 import { useRecords } from '../../hooks/useRecords';
 import { describeEvent } from '../../lib/events';
 import { plural } from '../../lib/plural';

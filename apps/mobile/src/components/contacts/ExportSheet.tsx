@@ -1,5 +1,5 @@
 import type { Contact } from '@cardhaul/domain';
-import { useContactExport } from '../../hooks/useContactExport';
+import { useContactExport } from '../../hooks/contacts/useContactExport';
 import { plural } from '../../lib/plural';
 import { ActionSheet } from '../ActionSheet';
 import type { SheetProps } from '../Sheet';

@@ -1,6 +1,6 @@
 import { canManage, canWrite } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ContactListState } from '../../hooks/useContactList';
+import type { ContactListState } from '../../hooks/contacts/useContactList';
 import { useMembership } from '../../hooks/useMembership';
 import { AfterFirstLoad } from '../AfterFirstLoad';
 import { Button } from '../Button';

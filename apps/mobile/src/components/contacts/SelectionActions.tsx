@@ -2,7 +2,7 @@ import { unique } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import type { ContactSelection } from '../../hooks/useContactSelection';
+import type { ContactSelection } from '../../hooks/contacts/useContactSelection';
 import { useSheet } from '../../hooks/useSheet';
 import { useToast } from '../../hooks/useToast';
 import { useWorkspace } from '../../hooks/useWorkspace';

@@ -1,5 +1,5 @@
 import { useAction } from '../../hooks/useAction';
-import { useDeleteAccount } from '../../hooks/useDeparture';
+import { useDeleteAccount } from '../../hooks/team/useDeparture';
 import { useSession } from '../../hooks/useSession';
 import { Button } from '../Button';
 import { EntryLinks } from './EntryLinks';

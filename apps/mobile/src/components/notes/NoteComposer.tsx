@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useStyles, useTheme } from '../../hooks/useTheme';
-import { useVoiceRecorder, type Recording } from '../../hooks/useVoiceRecorder';
+import { useVoiceRecorder, type Recording } from '../../hooks/notes/useVoiceRecorder';
 import { inputText, sizes, spacing, textGrowth, type Theme } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useVoicePlayer } from '../../hooks/useVoicePlayer';
+import { useVoicePlayer } from '../../hooks/notes/useVoicePlayer';
 import { formatSeconds } from '../../lib/seconds';
 import { spacing } from '../../theme';
 import { ProgressBar } from '../ProgressBar';

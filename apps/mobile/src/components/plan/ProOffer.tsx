@@ -1,7 +1,7 @@
 import type { ProProductId } from '@cardhaul/domain';
 import { useState } from 'react';
 import type { Billing } from '../../device/billing';
-import { usePurchases } from '../../hooks/usePurchases';
+import { usePurchases } from '../../hooks/team/usePurchases';
 import { Button } from '../Button';
 import { Loading } from '../Loading';
 import { Notice } from '../Notice';

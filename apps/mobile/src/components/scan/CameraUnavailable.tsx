@@ -1,5 +1,5 @@
 import { useAction } from '../../hooks/useAction';
-import type { Capture } from '../../hooks/useCapture';
+import type { Capture } from '../../hooks/scan/useCapture';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';

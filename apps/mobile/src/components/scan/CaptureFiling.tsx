@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { Capture } from '../../hooks/useCapture';
+import type { Capture } from '../../hooks/scan/useCapture';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 import { useSheet } from '../../hooks/useSheet';
 import { plural } from '../../lib/plural';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { CaptureMode } from '../../hooks/useCapture';
+import type { CaptureMode } from '../../hooks/scan/useCapture';
 import { useStyles } from '../../hooks/useTheme';
 import { radius, sizes, spacing, textGrowth, type Theme } from '../../theme';
 import { Text } from '../Text';

@@ -1,6 +1,6 @@
 import { unique, type ReadFields } from '@cardhaul/domain';
 import { useWatch } from 'react-hook-form';
-import type { ContactControl } from '../../hooks/useContactForm';
+import type { ContactControl } from '../../hooks/contacts/useContactForm';
 import { plural } from '../../lib/plural';
 import { doubtsLeft } from '../../lib/scanFields';
 import { Notice } from '../Notice';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useScans } from '../../hooks/useScans';
+import { useScans } from '../../hooks/scan/useScans';
 import { plural } from '../../lib/plural';
 import { Button } from '../Button';
 

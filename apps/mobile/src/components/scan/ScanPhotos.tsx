@@ -2,7 +2,7 @@ import type { CardSide } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { useScanPhoto } from '../../hooks/useScanPhoto';
+import { useScanPhoto } from '../../hooks/scan/useScanPhoto';
 import { useStyles } from '../../hooks/useTheme';
 import { sidesOf, type ScanJob } from '../../sync/scans/scanJob';
 import { radius, spacing, type Theme } from '../../theme';

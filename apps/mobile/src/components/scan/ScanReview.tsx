@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
-import { useScanReview, type ReviewExits } from '../../hooks/useScanReview';
+import { useScanReview, type ReviewExits } from '../../hooks/scan/useScanReview';
 import type { ScanJob } from '../../sync/scans/scanJob';
 import { spacing } from '../../theme';
 import { Button } from '../Button';

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useScanPhoto } from '../../hooks/useScanPhoto';
+import { useScanPhoto } from '../../hooks/scan/useScanPhoto';
 import { useTheme } from '../../hooks/useTheme';
 import type { ScanJob } from '../../sync/scans/scanJob';
 import { radius } from '../../theme';

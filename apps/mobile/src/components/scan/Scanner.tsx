@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useCameraAccess } from '../../hooks/useCameraAccess';
-import { useCapture } from '../../hooks/useCapture';
+import { useCameraAccess } from '../../hooks/scan/useCameraAccess';
+import { useCapture } from '../../hooks/scan/useCapture';
 import type { TabProps } from '../../navigation/routes';
 import type { HeaderAction } from '../Header';
 import { Screen } from '../Screen';

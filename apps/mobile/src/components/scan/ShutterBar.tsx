@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { useScans } from '../../hooks/useScans';
+import { useScans } from '../../hooks/scan/useScans';
 import { useStyles } from '../../hooks/useTheme';
 import { plural } from '../../lib/plural';
 import { radius, spacing, textGrowth, type Theme } from '../../theme';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useAction } from '../../hooks/useAction';
-import { useContactCount } from '../../hooks/useContactCount';
+import { useContactCount } from '../../hooks/contacts/useContactCount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMembership } from '../../hooks/useMembership';
 import { useRecord } from '../../hooks/useRecord';

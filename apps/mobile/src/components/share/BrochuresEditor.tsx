@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PickedPdf } from '../../device/documents';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import type { Uploads } from '../../hooks/useUploads';
+import type { Uploads } from '../../hooks/share/useUploads';
 import { spacing } from '../../theme';
 import { FormTextField } from '../FormTextField';
 import { IconButton } from '../IconButton';

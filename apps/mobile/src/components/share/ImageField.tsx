@@ -2,7 +2,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import type { Uploads } from '../../hooks/useUploads';
+import type { Uploads } from '../../hooks/share/useUploads';
 import { pickPhotos } from '../../lib/pickPhotos';
 import { spacing } from '../../theme';
 import { Button } from '../Button';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
-import type { Uploads } from '../../hooks/useUploads';
+import type { Uploads } from '../../hooks/share/useUploads';
 import { spacing } from '../../theme';
 import { FormTextField } from '../FormTextField';
 import { Icon } from '../Icon';

@@ -7,7 +7,7 @@ import {
   type SectionType,
 } from '@cardhaul/domain';
 import { useFieldArray, useFormContext } from 'react-hook-form';
-import type { Uploads } from '../../hooks/useUploads';
+import type { Uploads } from '../../hooks/share/useUploads';
 import { RowGroup } from '../RowGroup';
 import { AddRow } from './AddRow';
 import { ItemEditor } from './ItemEditor';

@@ -1,7 +1,7 @@
 import { canWrite, type DigitalCard } from '@cardhaul/domain';
 import { useState } from 'react';
 import { useMembership } from '../../hooks/useMembership';
-import { usePublishing } from '../../hooks/usePublishing';
+import { usePublishing } from '../../hooks/share/usePublishing';
 import { contactCode } from '../../lib/contactCode';
 import { RowGroup } from '../RowGroup';
 import { SwitchRow } from '../SwitchRow';

@@ -2,7 +2,7 @@ import type { Role, SharedPage } from '@cardhaul/domain';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { usePageEditor } from '../../hooks/usePageEditor';
+import type { usePageEditor } from '../../hooks/share/usePageEditor';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
 import { Button } from '../Button';

@@ -1,6 +1,6 @@
 import { canManage, type BoothPage } from '@cardhaul/domain';
 import { useMembership } from '../../hooks/useMembership';
-import { usePublishing } from '../../hooks/usePublishing';
+import { usePublishing } from '../../hooks/share/usePublishing';
 import { RowGroup } from '../RowGroup';
 import { BoothPreview } from './BoothPreview';
 import { CodePass } from './CodePass';

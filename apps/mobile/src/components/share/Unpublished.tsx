@@ -1,7 +1,7 @@
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
-import type { Publishing } from '../../hooks/usePublishing';
+import type { Publishing } from '../../hooks/share/usePublishing';
 
 type Props = {
   message: string;

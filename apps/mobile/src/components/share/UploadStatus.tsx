@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { Upload } from '../../hooks/useUploads';
+import type { Upload } from '../../hooks/share/useUploads';
 import { spacing } from '../../theme';
 import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useContactSearch } from '../../hooks/useContactSearch';
+import { useContactSearch } from '../../hooks/contacts/useContactSearch';
 import { useRecord } from '../../hooks/useRecord';
 import { useSheet } from '../../hooks/useSheet';
 import type { TaskFormValues } from '../../lib/taskForm';

@@ -2,7 +2,7 @@ import { canWrite, type Task } from '@cardhaul/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMembership } from '../../hooks/useMembership';
 import { useRecord } from '../../hooks/useRecord';
-import { useEditTaskForm } from '../../hooks/useTaskForm';
+import { useEditTaskForm } from '../../hooks/tasks/useTaskForm';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ContactRow } from '../contacts/ContactRow';

@@ -1,6 +1,6 @@
 import { canWrite } from '@cardhaul/domain';
 import { useRecord } from '../../hooks/useRecord';
-import { useNewTaskForm } from '../../hooks/useTaskForm';
+import { useNewTaskForm } from '../../hooks/tasks/useTaskForm';
 import { plural } from '../../lib/plural';
 import { Button } from '../Button';
 import { Card } from '../Card';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { useReminderPermission } from '../../hooks/tasks/useReminderPermission';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { Notice } from '../Notice';

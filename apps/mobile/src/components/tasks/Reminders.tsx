@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useMembership } from '../../hooks/useMembership';
 import { useRecords } from '../../hooks/useRecords';
-import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { useReminderPermission } from '../../hooks/tasks/useReminderPermission';
 import { useServices } from '../../hooks/useServices';
 import { scheduleReminders } from '../../lib/reminders';
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useMembership } from '../../hooks/useMembership';
 import { useRecord } from '../../hooks/useRecord';
-import { useToggleTask } from '../../hooks/useToggleTask';
+import { useToggleTask } from '../../hooks/tasks/useToggleTask';
 import { formatMoment } from '../../lib/dates';
 import { spacing, type ColourName } from '../../theme';
 import { Card } from '../Card';

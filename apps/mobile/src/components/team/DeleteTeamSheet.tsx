@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useMembership } from '../../hooks/useMembership';
 import { useRecords } from '../../hooks/useRecords';
 import { useSubmit } from '../../hooks/useSubmit';
-import { useTeamChanges } from '../../hooks/useTeamChanges';
+import { useTeamChanges } from '../../hooks/team/useTeamChanges';
 import { plural } from '../../lib/plural';
 import { Button } from '../Button';
 import { FormTextField } from '../FormTextField';

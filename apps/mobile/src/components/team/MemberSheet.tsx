@@ -1,7 +1,7 @@
 import { memberName, type Member } from '@cardhaul/domain';
 import { View } from 'react-native';
 import { useAfterSheet } from '../../hooks/useAfterSheet';
-import type { MemberActions } from '../../hooks/useMemberActions';
+import type { MemberActions } from '../../hooks/team/useMemberActions';
 import { ROLE_NAMES } from '../../lib/members';
 import { Sheet, type SheetProps } from '../Sheet';
 import { SheetRow } from '../SheetRow';

@@ -2,7 +2,7 @@ import { memberName } from '@cardhaul/domain';
 import { useAction } from '../../hooks/useAction';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { useTeamChanges } from '../../hooks/useTeamChanges';
+import { useTeamChanges } from '../../hooks/team/useTeamChanges';
 import { useToast } from '../../hooks/useToast';
 import { currentMembers } from '../../lib/members';
 import { ActionSheet, type SheetAction } from '../ActionSheet';
