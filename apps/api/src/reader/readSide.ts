@@ -11,13 +11,16 @@ import { reread } from './languages/reread';
 export async function readSide(file: Uint8Array, models: Models, deviceRegion?: string) {
   const picture = await decodePhoto(file);
   const { lines, angle } = await readLines(picture, models);
-  const boxes = lines.map(({ box }) => box);
-  const [photo, codes] = await Promise.all([
-    toStoredPhoto(picture, boxes, angle),
-    readQrCodes(picture),
-  ]);
+  // sharp encodes it on the other core, which the stages below leave idle.
+  const photo = toStoredPhoto(
+    picture,
+    lines.map(({ box }) => box),
+    angle,
+  );
+  const codes = await readQrCodes(picture);
 
   // The first reading shows where the card is from, and so which letters a second should look for.
   const origin = { cardRegions: regionsOfCard(layOut(lines, angle)), deviceRegion };
-  return { lines: layOut(reread(lines, origin, models.tesseract), angle), codes, photo };
+  const complete = reread(lines, origin, models.tesseract);
+  return { lines: layOut(complete, angle), codes, photo: await photo };
 }

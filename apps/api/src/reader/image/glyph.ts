@@ -3,6 +3,9 @@ import { mean } from './statistics';
 /** A character that was read, with how certain that is, from 0 to 1. */
 export type Glyph = { character: string; score: number; at: number; afterSpace: boolean };
 
+/** A line that scores less is a logo, a pattern or a script that the model does not know. */
+export const NOISE_BELOW = 0.6;
+
 export const textOf = (glyphs: Glyph[]) =>
   glyphs
     .map((glyph) => (glyph.afterSpace ? ' ' : '') + glyph.character)

@@ -2,15 +2,12 @@ import { hasEastAsian } from '../fields/scripts';
 import type { TextLine } from '../textLine';
 import { partOf, rotate, runsAcross } from './box';
 import { columnsOf } from './columns';
-import { meanScore, textOf, type Glyph } from './glyph';
+import { meanScore, NOISE_BELOW, textOf, type Glyph } from './glyph';
 import { capitalHeight } from './ink';
 import type { Line } from './line';
 import { sizeOf, type Span } from './span';
 import { highest } from './statistics';
 import { LINE_HEIGHT } from './strip';
-
-/** What scores less is a logo, a pattern or a script that no model knows. */
-const LEAST_SCORE = 0.6;
 
 /** Gives the lines as they lie once the card is turned level, from its top down. */
 export function layOut(lines: Line[], angle: number): TextLine[] {
@@ -24,7 +21,7 @@ export function layOut(lines: Line[], angle: number): TextLine[] {
         return toTextLine({ ...line, glyphs }, column, angle);
       });
     })
-    .filter(({ text, score }) => score >= LEAST_SCORE && /[\p{L}\p{N}&]/u.test(text))
+    .filter(({ text, score }) => score >= NOISE_BELOW && /[\p{L}\p{N}&]/u.test(text))
     .sort((a, b) => a.y - b.y);
 }
 

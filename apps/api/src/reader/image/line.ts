@@ -34,7 +34,7 @@ export async function readStrip(strip: Picture, models: Models, stretch = 1) {
   return { ink, glyphs: placeSpaces(decoded, gapsOf(ink), stretch * sizeOf(ink.rows)) };
 }
 
-export const isUnsure = (line: Line) =>
+const isUnsure = (line: Line) =>
   lowestScore(line.glyphs.filter(isLetterOrDigit)) < 0.7 || unreadLength(line) > 1;
 
 /** How many characters' worth of ink no certain glyph accounts for, as with an unknown script. */

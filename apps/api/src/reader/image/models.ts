@@ -54,13 +54,13 @@ async function loadModel(path: string, threads: number): Promise<Model> {
 /** The models were trained on planes of blue, green and red, each from -1 to 1. */
 function toPlanes({ pixels, width, height }: Picture): Float32Array {
   const area = width * height;
-  const channels = pixels.length / area;
   const planes = new Float32Array(pixels.length);
-  for (let channel = 0; channel < channels; channel += 1) {
-    const plane = (channels - 1 - channel) * area;
-    for (let index = 0; index < area; index += 1) {
-      planes[plane + index] = (pixels[index * channels + channel] ?? 0) / 127.5 - 1;
-    }
+  for (let index = 0; index < area; index += 1) {
+    planes[index] = toSigned(pixels[3 * index + 2]);
+    planes[area + index] = toSigned(pixels[3 * index + 1]);
+    planes[2 * area + index] = toSigned(pixels[3 * index]);
   }
   return planes;
 }
+
+const toSigned = (byte = 0) => byte * (2 / 255) - 1;

@@ -31,3 +31,8 @@ export async function toPicture(image: Sharp): Promise<Picture> {
   const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };
 }
+
+/** Grey bytes as a PGM file, the cheapest format to hand to a library that wants a file. */
+export function toGreymap(greys: Uint8Array, width: number): Buffer {
+  return Buffer.concat([Buffer.from(`P5 ${width} ${greys.length / width} 255\n`), greys]);
+}

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-import { toSharp, type Picture } from './photo';
+import { toGreymap, toSharp, type Picture } from './photo';
 
 // Unless it is handed its own code, the library fetches it from a CDN.
 const wasm = readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
@@ -8,10 +8,7 @@ prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer } });
 
 /** The text of each QR code in the photo. */
 export async function readQrCodes(photo: Picture): Promise<string[]> {
-  const data = new Uint8ClampedArray(await toSharp(photo).ensureAlpha().raw().toBuffer());
-  const codes = await readBarcodes(
-    { data, width: photo.width, height: photo.height },
-    { formats: ['QRCode'], tryRotate: false },
-  );
+  const greys = await toSharp(photo).extractChannel('green').raw().toBuffer();
+  const codes = await readBarcodes(toGreymap(greys, photo.width), { formats: ['QRCodeModel2'] });
   return codes.map((code) => code.text);
 }

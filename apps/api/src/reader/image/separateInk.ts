@@ -4,10 +4,11 @@ import { LINE_HEIGHT, MARGIN } from './strip';
 
 /** The paper's shade is judged anew every so many columns, so that shadows and glare cancel out. */
 const BLOCK = 32;
-/** Shades are sampled at every third row and column. */
-const STEP = 3;
+/** A sample of the pixels is enough to judge shades by. */
+const ROW_STEP = 3;
+const COLUMN_STEP = 5;
 
-const LINE_ROWS = range(LINE_HEIGHT / STEP).map((row) => MARGIN + 1 + STEP * row);
+const LINE_ROWS = range(LINE_HEIGHT / ROW_STEP).map((row) => MARGIN + 1 + ROW_STEP * row);
 export const MIDDLE_ROWS = LINE_ROWS.slice(4, -4);
 const RIM_ROWS = [-1, 2, LINE_HEIGHT - 3, LINE_HEIGHT].map((row) => MARGIN + row);
 
@@ -33,7 +34,7 @@ function judgeShades(greys: Float32Array, width: number) {
   function greysAround(block: number, rows: number[]): number[] {
     const found: number[] = [];
     const end = Math.min(width, (block + 1) * BLOCK);
-    for (let x = Math.max(0, (block - 1) * BLOCK); x < end; x += STEP) {
+    for (let x = Math.max(0, (block - 1) * BLOCK); x < end; x += COLUMN_STEP) {
       for (const y of rows) found.push(greys[y * width + x] ?? 0);
     }
     return found;

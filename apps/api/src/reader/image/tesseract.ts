@@ -3,11 +3,11 @@ import { gunzipSync } from 'node:zlib';
 import createCore, { type Engine } from 'tesseract.js-core/tesseract-core-simd-lstm';
 import type { Glyph } from './glyph';
 import type { Ink } from './ink';
+import { toGreymap } from './photo';
 import { STRIP_HEIGHT } from './strip';
 
 /** Each is a package under @tesseract.js-data. */
-export type TesseractModel =
-  'eng' | 'deu' | 'fra' | 'spa' | 'por' | 'pol' | 'jpn' | 'kor' | 'chi_tra';
+export type TesseractModel = 'deu' | 'fra' | 'spa' | 'por' | 'pol' | 'jpn' | 'kor' | 'chi_tra';
 
 /** Reads one line. It is slower than the recogniser, but knows letters that the recogniser lacks. */
 export type Tesseract = (ink: Ink, model: TesseractModel) => Glyph[];
@@ -49,7 +49,7 @@ export async function loadTesseract(): Promise<Tesseract> {
 
   return (ink, model) => {
     const engine = engines.get(model) ?? startEngine(model);
-    core.FS.writeFile('/input', toGreymap(ink));
+    core.FS.writeFile('/input', drawInk(ink));
     engine.SetImageFile(1, 0);
     engine.Recognize(null);
     const { blocks } = JSON.parse(engine.GetJSONText()) as Page;
@@ -60,8 +60,8 @@ export async function loadTesseract(): Promise<Tesseract> {
   };
 }
 
-/** The ink as a black-on-white PGM file, without what reaches in from the lines above and below. */
-function toGreymap({ amounts, width, rows }: Ink): Buffer {
+/** The ink in black on white, without what reaches in from the lines above and below. */
+function drawInk({ amounts, width, rows }: Ink): Buffer {
   const paddedWidth = width + 2 * PADDING;
   const greys = Buffer.alloc(paddedWidth * STRIP_HEIGHT, 255);
   const bottom = Math.min(STRIP_HEIGHT, rows.end + ROOM.below);
@@ -69,7 +69,7 @@ function toGreymap({ amounts, width, rows }: Ink): Buffer {
     const row = amounts.subarray(y * width, (y + 1) * width).map((amount) => 255 * (1 - amount));
     greys.set(row, y * paddedWidth + PADDING);
   }
-  return Buffer.concat([Buffer.from(`P5 ${paddedWidth} ${STRIP_HEIGHT} 255\n`), greys]);
+  return toGreymap(greys, paddedWidth);
 }
 
 function glyphsOf({ text, words }: TesseractLine): Glyph[] {

@@ -1,4 +1,4 @@
-import { textOf, withScoreAtMost, type Glyph } from '../image/glyph';
+import { isLetterOrDigit, textOf, withScoreAtMost, type Glyph } from '../image/glyph';
 import type { Line } from '../image/line';
 import { findMarks, type MarkShape } from './marks';
 
@@ -12,16 +12,30 @@ const ACCENTS: Record<MarkShape, RegExp> = {
   hook: /\u0326|\u0327|\u0328/,
 };
 
+const TAKES_ACCENTS = /[aceginorsuyz]/i;
+
+/** The recogniser is seldom this sure of the letter that it writes in place of ß or ł. */
+const BEYOND_DOUBT = 0.95;
 const SCORE_BY_MARK_ALONE = 0.8;
 /** Low enough to show the value amber. */
 const SCORE_WITHOUT_ITS_ACCENT = 0.4;
+
+export function mayHideAccents(line: Line): boolean {
+  const marks = findMarks(line);
+  return line.glyphs.some((glyph) => {
+    const { character, score } = glyph;
+    const usualMark = character === 'i' ? 'dot' : undefined;
+    const isMarkedOddly = TAKES_ACCENTS.test(character) && marks.get(glyph) !== usualMark;
+    return isMarkedOddly || (isLetterOrDigit(glyph) && score < BEYOND_DOUBT);
+  });
+}
 
 /** The plain letters that have a mark above them, with that mark. */
 export function lostAccents(line: Line): [Glyph, MarkShape][] {
   return [...findMarks(line)].filter(([{ character }, mark]) =>
     character === 'i'
       ? mark === 'acute'
-      : mark !== 'hook' && mark !== 'dot' && /[aceginorsuyz]/i.test(character),
+      : mark !== 'hook' && mark !== 'dot' && TAKES_ACCENTS.test(character),
   );
 }
 

@@ -1,33 +1,28 @@
-import { meanScore, textOf } from '../image/glyph';
-import { isUnsure, type Line } from '../image/line';
+import { meanScore, NOISE_BELOW, textOf } from '../image/glyph';
+import type { Line } from '../image/line';
 import { highest } from '../image/statistics';
 import type { Tesseract, TesseractModel } from '../image/tesseract';
-import { addAccents, doubtLostAccents, lostAccents, withMark } from './accents';
+import { addAccents, doubtLostAccents, lostAccents, mayHideAccents, withMark } from './accents';
 import { MODEL_LETTERS, type Language } from './languages';
 import { isSpecial, mergeReadings } from './merge';
 
 const WORD = /\p{sc=Latin}{3}/u;
 const EMAIL_WEBSITE_OR_PHONE = /@|www\.|\w\.[a-z]{2,3}$|(?:\d\W{0,2}){9}/;
 
-/** Gives a line of Latin print its accents, and a second opinion where the first was unsure. */
+/** Gives a line of Latin print its accents. */
 export function rereadLatin(
   line: Line,
   language: Language | undefined,
   tesseract: Tesseract,
 ): Line {
   const text = textOf(line.glyphs);
-  const isNoise = text.length < 3 || meanScore(line.glyphs) < 0.6;
-  if (isNoise) return line;
-  if (!WORD.test(text) || EMAIL_WEBSITE_OR_PHONE.test(text)) return checkIfUnsure(line, tesseract);
+  const isProse = WORD.test(text) && !EMAIL_WEBSITE_OR_PHONE.test(text);
+  if (!isProse || meanScore(line.glyphs) < NOISE_BELOW) return line;
 
   const { model, markedLetters } = language ?? {};
-  const reread = model ? readAgain(line, model, tesseract) : checkIfUnsure(line, tesseract);
+  const reread = model && mayHideAccents(line) ? readAgain(line, model, tesseract) : line;
   if (markedLetters !== undefined) return doubtLostAccents(addAccents(reread, markedLetters));
   return readForeignAccents(reread, tesseract);
-}
-
-function checkIfUnsure(line: Line, tesseract: Tesseract): Line {
-  return isUnsure(line) ? readAgain(line, 'eng', tesseract) : line;
 }
 
 function readAgain(line: Line, model: TesseractModel, tesseract: Tesseract): Line {

@@ -18,7 +18,9 @@ const HAS_DOT = /[ij'’"*°:®™]/;
 /** The marks that the ink shows above and below each glyph, the dots of i and j included. */
 export function findMarks({ ink, glyphs }: Line): Map<Glyph, MarkShape> {
   const marks = new Map<Glyph, MarkShape>();
-  for (const [glyph] of byGlyph(patchesBelow(ink), glyphs, HAS_TAIL)) marks.set(glyph, 'hook');
+  for (const [glyph] of byGlyph(patchesBelow(ink), glyphs, HAS_TAIL)) {
+    if (!HAS_TAIL.test(glyph.character)) marks.set(glyph, 'hook');
+  }
 
   const { floating, standing } = upperHalf(ink);
   for (const [glyph, pixels] of byGlyph(floating, glyphs, HAS_DOT)) {
