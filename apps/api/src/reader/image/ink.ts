@@ -34,6 +34,13 @@ export function findInk(strip: Picture): Ink {
 export const capitalHeight = ({ rows, baseline }: Ink) =>
   Math.max(baseline - rows.start, 0.6 * sizeOf(rows));
 
+/** How many upright strokes there are, counted halfway up the small letters. */
+export function countStems(ink: Ink): number {
+  const start = Math.round(ink.baseline - 0.35 * capitalHeight(ink)) * ink.width;
+  const row = ink.amounts.subarray(start, start + ink.width);
+  return spansOf(Array.from(row, (amount) => amount > INKED_ABOVE + 0.1)).length;
+}
+
 /** The blank stretches between one stroke and the next. */
 export function gapsOf({ strokes }: Ink): Span[] {
   return strokes

@@ -1,8 +1,9 @@
 import { facing, isLong, QUARTER_TURN, runsAcross, type Box } from './box';
 import { isHan, textOf } from './glyph';
-import { readLine, readStrip, type Line } from './line';
+import { readLine, type Line } from './line';
 import type { Models } from './models';
 import type { Picture } from './photo';
+import { recognise } from './recognise';
 import { standCharactersUp } from './standUp';
 import { highest } from './statistics';
 import { cutStrip } from './strip';
@@ -49,7 +50,7 @@ export async function readVerticalCard(
 
 async function readAsColumn(photo: Picture, line: Line, models: Models): Promise<Line> {
   const strip = standCharactersUp(cutStrip(photo, line.box), line.ink);
-  return { box: line.box, ...(await readStrip(strip, models)) };
+  return { box: line.box, ...(await recognise(strip, models)) };
 }
 
 /** The Chinese characters that were read for certain. */

@@ -13,14 +13,16 @@ const ACCENTS: Record<MarkShape, RegExp> = {
 };
 
 const TAKES_ACCENTS = /[aceginorsuyz]/i;
+const SHARP_S_READ_AS_B = /\p{Ll}B/u;
 
-/** The recogniser is seldom this sure of the letter that it writes in place of ß or ł. */
-const BEYOND_DOUBT = 0.95;
+/** The recogniser is seldom this sure of the letter that it writes in place of ł or ç. */
+const BEYOND_DOUBT = 0.97;
 const SCORE_BY_MARK_ALONE = 0.8;
 /** Low enough to show the value amber. */
 const SCORE_WITHOUT_ITS_ACCENT = 0.4;
 
 export function mayHideAccents(line: Line): boolean {
+  if (SHARP_S_READ_AS_B.test(textOf(line.glyphs))) return true;
   const marks = findMarks(line);
   return line.glyphs.some((glyph) => {
     const { character, score } = glyph;
