@@ -17,6 +17,6 @@ export type TextLine = {
   width: number;
   /** The size of the print across its reading direction, so a measure of the font's size. */
   height: number;
-  /** Runs up or down the card, as vertical Japanese does: it covers `height` across, `width` down. */
+  /** Runs up or down the card, so that it covers `height` across, `width` down. */
   vertical: boolean;
 };

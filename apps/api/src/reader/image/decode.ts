@@ -8,7 +8,7 @@ export type DecodedGlyph = {
 };
 
 const COLUMNS_A_STEP = 8;
-/** On long lines the recogniser leans towards the blank and loses letters, so the blank counts less. */
+/** The recogniser leans towards the blank and loses letters, so the blank counts less. */
 const BLANK_WEIGHT = 0.3;
 
 /**

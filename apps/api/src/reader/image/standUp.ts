@@ -3,7 +3,7 @@ import { CHANNELS, type Picture } from './photo';
 import { centreOf, sizeOf, type Span } from './span';
 import { clamp, highest, range } from './statistics';
 
-/** Turns the strip of a vertical column into a row: each character gets a quarter turn where it lies. */
+/** Turns a vertical column into a row: each character gets a quarter turn where it lies. */
 export function standCharactersUp(strip: Picture, { strokes, rows }: Ink): Picture {
   const { width, height } = strip;
   // A sliver at either end belongs to the neighbouring line.

@@ -5,7 +5,7 @@ import { clamp } from './statistics';
 
 /** The height at which the models read a line. */
 export const LINE_HEIGHT = 48;
-/** The detector's boxes are tight, so a strip has this many rows more above and below for accents. */
+/** The detector's boxes are tight, so a strip adds rows above and below for accents. */
 export const MARGIN = 8;
 export const STRIP_HEIGHT = LINE_HEIGHT + 2 * MARGIN;
 

@@ -9,7 +9,7 @@ import { STRIP_HEIGHT } from './strip';
 /** Each is a package under @tesseract.js-data. */
 export type TesseractModel = 'deu' | 'fra' | 'spa' | 'por' | 'pol' | 'jpn' | 'kor' | 'chi_tra';
 
-/** Reads one line. It is slower than the recogniser, but knows letters that the recogniser lacks. */
+/** Reads one line. It is slow, but knows letters that the recogniser lacks. */
 export type Tesseract = (ink: Ink, model: TesseractModel) => Glyph[];
 
 type Word = { symbols: { text: string; confidence: number; bbox: { x0: number; x1: number } }[] };
@@ -28,7 +28,7 @@ const SETTINGS = [
   'user_defined_dpi 300',
 ];
 
-/** Uses the engine without tesseract.js, which would start a thread and a heap for each language. */
+/** Uses the engine without tesseract.js, which would need a thread for each language. */
 export async function loadTesseract(): Promise<Tesseract> {
   const core = await createCore({ print() {}, printErr() {} });
   core.FS.writeFile('/settings', SETTINGS.join('\n'));

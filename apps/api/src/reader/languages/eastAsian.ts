@@ -21,7 +21,7 @@ const SCRIPTS: Script[] = [
 
 export const scriptOf = (region = '') => SCRIPTS.find(({ regions }) => regions.includes(region));
 
-/** For a card that does not say where it is from: the script that best reads what is left unread. */
+/** For a card of unknown origin: the script that best reads what is left unread. */
 export function guessScript(lines: Line[], tesseract: Tesseract): Script | undefined {
   const line = highest(lines, unreadLength);
   if (!line || unreadLength(line) < 1.8) return undefined;

@@ -16,7 +16,7 @@ const SCORE_WHEN_CONTESTED = 0.5;
 /** A stretch of a line on which the two readings differ. Either side may be empty. */
 type Dispute = { first: Glyph[]; second: Glyph[] };
 
-/** Joins the recogniser's reading of a line and Tesseract's, taking from each what it is good at. */
+/** Joins the recogniser's reading and Tesseract's, taking from each what it is good at. */
 export function mergeReadings(first: Glyph[], second: Glyph[]): Glyph[] {
   const plainLetters = (glyphs: Glyph[]) => glyphs.map(({ character }) => foldText(character));
   const rest: Dispute = { first: [...first], second: [...second] };

@@ -4,10 +4,10 @@ import { guessScript, mayBeEastAsian, rereadEastAsian, scriptOf } from './eastAs
 import { languageOf } from './languages';
 import { rereadLatin } from './latin';
 
-/** The regions that the card itself points to, best first, and that of the phone that scanned it. */
+/** The regions that the card points to, best first, and that of the phone. */
 type Origin = { cardRegions: string[]; deviceRegion?: string };
 
-/** Fills in what the recogniser lacks: accents, kana, hangul and characters that are not Simplified. */
+/** Fills in what the recogniser lacks: accents, kana, hangul and Traditional characters. */
 export function reread(lines: Line[], { cardRegions, deviceRegion }: Origin, tesseract: Tesseract) {
   const language = languageOf(cardRegions[0] ?? deviceRegion);
   const script =
