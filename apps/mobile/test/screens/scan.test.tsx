@@ -41,6 +41,15 @@ async function openPileOf(photos) {
   return phone;
 }
 
+/** Keeps the phone's writes from finishing, until the returned function is called. */
+function holdWrites({ storage }) {
+  const { setItem } = storage;
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  storage.setItem = (key, value) => released.then(() => setItem(key, value));
+  return () => act(async () => release());
+}
+
 const doubtfulCardOf = (name) => cardOf(name, { company: { value: 'Acne', confidence: 0.4 } });
 
 describe('the camera', () => {
@@ -225,6 +234,22 @@ describe('a batch', () => {
       { tag_ids: [tag.id] },
       { tag_ids: [tag.id] },
     ]);
+  });
+
+  test('takes a tag that is ticked while the one before is still being stored', async () => {
+    const hall = await owner.create('tags', { name: 'Hall 4' });
+    const buyer = await owner.create('tags', { name: 'Buyer' });
+    const phone = await startBatch();
+    await photograph(phone, cardOf('Ann Lee'));
+    await press('Batch tags');
+    const finishWrites = holdWrites(phone);
+    await press(/Hall 4/);
+    await press(/Buyer/);
+    await finishWrites();
+    await press('Done');
+    await press(/^Open the pile/);
+    await press('Save all that look right (1)');
+    expect(await savedContacts(owner, 1)).toMatchObject([{ tag_ids: [hall.id, buyer.id] }]);
   });
 });
 
