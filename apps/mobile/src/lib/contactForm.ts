@@ -25,8 +25,8 @@ type FormSetting = {
 /** What was decided about the matches. It travels with the save, and the server checks it again. */
 export type SaveChoice = { merge_into?: string; distinct_from?: string[] };
 
-/** A row may be left blank; it is dropped on saving. */
-const blankOr = (schema: z.ZodString) =>
+/** A row may be left blank, but is never null. A blank one is dropped on saving. */
+const rowValue = (schema: z.ZodString) =>
   z
     .string()
     .transform((text) => text.trim() || null)
@@ -34,9 +34,9 @@ const blankOr = (schema: z.ZodString) =>
     .transform((text) => text ?? '');
 
 const valuesSchema = contactFieldsSchema.extend({
-  emails: z.array(z.object({ value: blankOr(emailSchema) })),
-  phones: z.array(z.object({ label: z.enum(PHONE_LABELS), value: blankOr(phoneNumberSchema) })),
-  websites: z.array(z.object({ value: blankOr(websiteSchema) })),
+  emails: z.array(z.object({ value: rowValue(emailSchema) })),
+  phones: z.array(z.object({ label: z.enum(PHONE_LABELS), value: rowValue(phoneNumberSchema) })),
+  websites: z.array(z.object({ value: rowValue(websiteSchema) })),
   custom_values: z.record(z.string(), z.string().optional()),
 });
 
